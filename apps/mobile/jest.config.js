@@ -1,0 +1,31 @@
+// These dependencies are published as untranspiled source or as ES modules only.
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "@react-navigation",
+  "@gorhom",
+  "@shopify",
+  "lucide-react-native",
+  "twrnc",
+  "uuid",
+  "p-limit",
+  "yocto-queue",
+  "stemmer",
+  "marked",
+  "htmlparser2",
+  "entities",
+  "dom"
+];
+
+module.exports = {
+  displayName: "mobile",
+  preset: "@react-native/jest-preset",
+  resolver: "react-native-reanimated/jest/resolver",
+  roots: ["<rootDir>/src", "<rootDir>/dev"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  transform: {
+    "\\.(m?js|tsx?)$": ["babel-jest", { configFile: require.resolve("./babel.config.js") }]
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`]
+};

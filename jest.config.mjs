@@ -1,0 +1,23 @@
+const nodeTransform = [
+  "babel-jest",
+  {
+    babelrc: false,
+    configFile: false,
+    presets: [["@babel/preset-env", { targets: { node: "current" } }], "@babel/preset-typescript"]
+  }
+];
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "packages",
+      roots: ["<rootDir>/packages"],
+      testMatch: ["**/*.test.ts"],
+      transform: { "\\.(ts|m?js)$": nodeTransform },
+      // These dependencies are published as ES modules only.
+      transformIgnorePatterns: ["node_modules/(?!(uuid|p-limit|yocto-queue|stemmer)/)"]
+    },
+    "<rootDir>/apps/mobile"
+  ]
+};
