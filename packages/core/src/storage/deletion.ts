@@ -1,0 +1,58 @@
+import type { ChatListItem } from "./listItems";
+import type { Library } from "./library";
+
+// An interrupted deletion leaves either a complete entity or records that nothing refers to.
+
+export async function deleteChat(library: Library, chatId: string): Promise<void> {
+  await library.chats.remove(chatId);
+  await library.chatStates.remove(chatId);
+  await library.chatSummaries.remove(chatId);
+  await library.drafts.save(chatId, "");
+  await library.messages.removeAll(chatId);
+}
+
+export async function listCharacterChats(
+  library: Library,
+  characterId: string
+): Promise<ChatListItem[]> {
+  return (await library.chats.list.getAll()).filter(chat => chat.characterId === characterId);
+}
+
+/** Also deletes the character's chats and scoped regex scripts. Linked lorebooks stay. */
+export async function deleteCharacter(library: Library, characterId: string): Promise<void> {
+  const listItems = await library.characters.list.getAll();
+  for (const chat of await listCharacterChats(library, characterId)) {
+    await deleteChat(library, chat.id);
+  }
+  await library.characters.remove(characterId);
+  await deleteScopedScripts(library, characterId);
+  await deleteAvatarIfUnused(library, listItems.find(({ id }) => id === characterId)?.avatarId);
+}
+
+export async function deletePersona(library: Library, personaId: string): Promise<void> {
+  const persona = await library.personas.get(personaId);
+  await library.personas.remove(personaId);
+  await deleteAvatarIfUnused(library, persona?.avatarId);
+}
+
+export async function deletePreset(library: Library, presetId: string): Promise<void> {
+  await library.presets.remove(presetId);
+  await deleteScopedScripts(library, presetId);
+}
+
+export async function deleteAvatarIfUnused(
+  library: Library,
+  avatarId: string | null | undefined
+): Promise<void> {
+  if (!avatarId) return;
+  const characters = await library.characters.list.getAll();
+  const personas = await library.personas.list.getAll();
+  const isUsed = [...characters, ...personas].some(speaker => speaker.avatarId === avatarId);
+  if (!isUsed) await library.images.remove(avatarId);
+}
+
+async function deleteScopedScripts(library: Library, ownerId: string): Promise<void> {
+  for (const { id, scope } of await library.regexScripts.list.getAll()) {
+    if (scope.type !== "global" && scope.ownerId === ownerId) await library.regexScripts.remove(id);
+  }
+}
