@@ -1,0 +1,5 @@
+import { withStandIns } from "@inkfern/mobile/dev";
+import { createBrowserServices } from "../src/platform";
+import { renderApp } from "../src/renderApp";
+
+renderApp(withStandIns(createBrowserServices(import.meta.env.VITE_API_BASE_URL)));

@@ -1,0 +1,4 @@
+interface ImportMetaEnv {
+  /** Validated when Vite starts. */
+  readonly VITE_API_BASE_URL: string;
+}

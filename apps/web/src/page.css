@@ -1,0 +1,55 @@
+@import "@fontsource-variable/inter/wght.css";
+@import "@fontsource-variable/inter/wght-italic.css";
+
+/* The canvas color of the theme, and a focus ring with 3:1 contrast in both color schemes. */
+:root {
+  --canvas: #f1f4f3;
+  --focus-ring: #0f9670;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --canvas: #0e161a;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+html {
+  background: var(--canvas);
+  font-family: "Inter Variable", system-ui, sans-serif;
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+  text-size-adjust: 100%;
+}
+
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #80909680 transparent;
+}
+
+/* Drawn inside the element, because groups and cards clip their overflow. */
+:focus-visible {
+  outline: 2px solid var(--focus-ring);
+  outline-offset: -2px;
+}
+
+/* Text fields show their focus with the caret and their own border. */
+textarea:focus-visible,
+input:not([type="checkbox"], [type="radio"], [type="range"]):focus-visible {
+  outline: none;
+}
