@@ -49,7 +49,7 @@ const CORE = { regex: "^@inkfern/core", message: "formats does not depend on cor
 const ICON_ROOT = { regex: "^lucide-react-native$", message: "Import each icon by its path." };
 const PHONE_ONLY = {
   regex:
-    "^(react-native-(mmkv|keychain|fs|share|zip-archive|nitro-.*|haptic-feedback)|@react-native-(documents|clipboard)/.*|@react-native-community/netinfo)$",
+    "^(react-native-(mmkv|keychain|share|zip-archive|nitro-.*|haptic-feedback)|@react-native-(documents|clipboard)/.*|@react-native-community/netinfo|@dr\\.pogodin/react-native-fs)$",
   message: "Only src/platform imports phone-only modules."
 };
 const FEATURE_INTERNALS = {
