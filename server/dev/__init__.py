@@ -1,0 +1,1 @@
+"""Development entry points and stand-ins. Nothing in `inkfern` imports this package."""

@@ -1,0 +1,1 @@
+"""The Inkfern API server."""

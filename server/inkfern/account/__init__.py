@@ -1,0 +1,1 @@
+"""Users, their plan and account deletion."""

@@ -1,0 +1,1 @@
+"""The product catalog and verified store purchases."""

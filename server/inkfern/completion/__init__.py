@@ -1,0 +1,1 @@
+"""Billed calls to the official models."""

@@ -1,0 +1,147 @@
+"""One paid upstream call, from the debit to the settlement or refund."""
+
+import logging
+import socket
+import time
+from collections.abc import Iterator
+from typing import Any
+from uuid import UUID
+
+import gevent
+from gevent.queue import Empty, Queue
+
+from inkfern.completion.schemas import DoneEvent, TextEvent
+from inkfern.completion.upstream import UpstreamError, UpstreamEvent
+from inkfern.completion.upstream_request import Prompt
+from inkfern.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
+from inkfern.services import Services
+from inkfern.wallet.charges import Charge, debit_request, refund_request, settle_request
+from inkfern.wallet.models import RequestStatus
+
+logger = logging.getLogger(__name__)
+
+
+def create_upstream_error(cause: str) -> ApiError:
+    """Log `cause` for the operator, and return an error that tells the client nothing of it."""
+    logger.warning("Upstream call failed: %s", cause)
+    return ApiError(ErrorCode.UPSTREAM_FAILED, "The model returned no usable output.")
+
+
+def create_cancelled_error() -> ApiError:
+    return ApiError(ErrorCode.CANCELLED, "The request was cancelled.")
+
+
+def get_cancellation_topic(user_id: UUID, request_id: str) -> str:
+    return f"cancel:{user_id}:{request_id}"
+
+
+def cancel_call(services: Services, user_id: UUID, request_id: str) -> None:
+    """Refund the request unless it is settled, then stop it in whichever worker runs it."""
+    refund_request(services, user_id, request_id)
+    services.signals.publish(get_cancellation_topic(user_id, request_id))
+
+
+class BilledCall:
+    """Construction debits the charge and starts the call; the owner must call `close`.
+
+    A greenlet reads the upstream into a queue, so the owner can send keep-alives and notice a
+    cancellation while the upstream is silent. No database connection is held in between.
+    """
+
+    def __init__(
+        self,
+        services: Services,
+        charge: Charge,
+        prompt: Prompt,
+        client_socket: socket.socket | None,
+    ) -> None:
+        self._services = services
+        self._charge = charge
+        self._queue: Queue[UpstreamEvent | ApiError] = Queue()
+        self._topic = get_cancellation_topic(charge.user_id, charge.request_id)
+        self._is_cancelled = False
+        self.status = RequestStatus.PENDING
+
+        # Subscribing first covers a cancellation that arrives right after the debit commits.
+        services.signals.subscribe(self._topic, self._cancel)
+        try:
+            debit_request(services, charge)
+        except Exception:
+            services.signals.unsubscribe(self._topic, self._cancel)
+            raise
+        self._reset_deadline()
+        self._greenlets: list[gevent.Greenlet[Any, None]] = [
+            gevent.spawn(self._read_upstream, prompt)
+        ]
+        if client_socket is not None:
+            self._greenlets.append(gevent.spawn(self._wait_for_disconnect, client_socket))
+
+    def read_events(self) -> Iterator[UpstreamEvent | None]:
+        """Yield events up to the `DoneEvent`, and `None` after each idle keep-alive interval.
+
+        Raises `ApiError` on cancellation, upstream failure or timeout.
+        """
+        while (remaining_seconds := self._deadline - time.monotonic()) > 0:
+            try:
+                event = self._queue.get(
+                    timeout=min(remaining_seconds, self._services.settings.keep_alive_seconds)
+                )
+            except Empty:
+                yield None
+                continue
+            if isinstance(event, ApiError):
+                raise event
+            yield event
+            if isinstance(event, DoneEvent):
+                return
+            # Until settlement the deadline is fixed, which `refund_stale_requests` relies on.
+            if self.status is RequestStatus.SETTLED:
+                self._reset_deadline()
+        raise create_upstream_error("The call exceeded upstream_timeout_seconds.")
+
+    def read_text(self) -> str:
+        return "".join(event.text for event in self.read_events() if isinstance(event, TextEvent))
+
+    def settle(self) -> None:
+        """Make the charge final. No output may reach the client unless this returns."""
+        if self._is_cancelled or not settle_request(
+            self._services, self._charge.user_id, self._charge.request_id
+        ):
+            raise create_cancelled_error()
+        self.status = RequestStatus.SETTLED
+
+    def close(self) -> None:
+        """Abort the upstream request and refund an unsettled charge. Idempotent."""
+        self._services.signals.unsubscribe(self._topic, self._cancel)
+        gevent.killall(self._greenlets)
+        if self.status is not RequestStatus.PENDING:
+            return
+        try:
+            self.status = refund_request(
+                self._services, self._charge.user_id, self._charge.request_id
+            )
+        except DATABASE_OUTAGE_ERRORS as error:
+            logger.error("Refund deferred to refund_stale_requests: %s", error)
+
+    def _reset_deadline(self) -> None:
+        self._deadline = time.monotonic() + self._services.settings.upstream_timeout_seconds
+
+    def _cancel(self) -> None:
+        self._is_cancelled = True
+        self._queue.put(create_cancelled_error())
+
+    def _read_upstream(self, prompt: Prompt) -> None:
+        try:
+            for event in self._services.upstream.stream_events(prompt):
+                self._queue.put(event)
+        except UpstreamError as error:
+            self._queue.put(create_upstream_error(str(error)))
+
+    def _wait_for_disconnect(self, client_socket: socket.socket) -> None:
+        """WSGI reports a disconnect only at a later write, which could follow the settlement."""
+        try:
+            is_connected = bool(client_socket.recv(1, socket.MSG_PEEK))
+        except OSError:
+            is_connected = False
+        if not is_connected:
+            self._cancel()

@@ -1,0 +1,1 @@
+"""Gem balances, the ledger and charges for billed requests."""
