@@ -21,8 +21,12 @@ module.exports = {
   displayName: "mobile",
   preset: "@react-native/jest-preset",
   resolver: "react-native-reanimated/jest/resolver",
-  roots: ["<rootDir>/src", "<rootDir>/dev"],
-  setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
+  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "@shopify/flash-list/jestSetup",
+    "<rootDir>/test/setUpNetwork.ts"
+  ],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   transform: {
     "\\.(m?js|tsx?)$": ["babel-jest", { configFile: require.resolve("./babel.config.js") }]
