@@ -7,17 +7,18 @@ const nodeTransform = [
   }
 ];
 
+const nodeProject = {
+  testMatch: ["**/*.test.ts"],
+  transform: { "\\.(ts|m?js)$": nodeTransform },
+  // These dependencies are published as ES modules only.
+  transformIgnorePatterns: ["node_modules/(?!(uuid|p-limit|yocto-queue|stemmer)/)"]
+};
+
 export default {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: "packages",
-      roots: ["<rootDir>/packages"],
-      testMatch: ["**/*.test.ts"],
-      transform: { "\\.(ts|m?js)$": nodeTransform },
-      // These dependencies are published as ES modules only.
-      transformIgnorePatterns: ["node_modules/(?!(uuid|p-limit|yocto-queue|stemmer)/)"]
-    },
+    { ...nodeProject, displayName: "packages", roots: ["<rootDir>/packages"] },
+    { ...nodeProject, displayName: "web", roots: ["<rootDir>/apps/web"] },
     "<rootDir>/apps/mobile"
   ]
 };

@@ -1,0 +1,19 @@
+import "react-native-get-random-values";
+import { TurboModuleRegistry, type TurboModule } from "react-native";
+import { configuredApiBaseUrl, createNativeServices, registerApp } from "../src/platform";
+import { withStandIns } from "./standIns";
+
+const DEVELOPMENT_API_PORT = 5050;
+
+interface SourceCodeModule extends TurboModule {
+  getConstants(): { scriptURL: string };
+}
+
+/** The development API runs on the computer that serves this bundle. */
+function getDevelopmentApiBaseUrl(): string {
+  const { scriptURL } =
+    TurboModuleRegistry.getEnforcing<SourceCodeModule>("SourceCode").getConstants();
+  return `http://${new URL(scriptURL).hostname || "localhost"}:${DEVELOPMENT_API_PORT}`;
+}
+
+registerApp(withStandIns(createNativeServices(configuredApiBaseUrl || getDevelopmentApiBaseUrl())));

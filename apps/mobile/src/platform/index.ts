@@ -1,0 +1,3 @@
+export { configuredApiBaseUrl } from "./configuredApiBaseUrl";
+export { createNativeServices } from "./nativeServices";
+export { registerApp } from "./registerApp";

@@ -1,0 +1,4 @@
+import { describeKeyValueStoreContract } from "./keyValueStoreContract";
+import { MemoryKeyValueStore } from "./memoryKeyValueStore";
+
+describeKeyValueStoreContract(() => new MemoryKeyValueStore());
