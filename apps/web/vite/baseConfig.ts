@@ -43,7 +43,13 @@ export function createBaseConfig(mode: string, defaultApiBaseUrl?: string): User
     optimizeDeps: {
       rolldownOptions: { moduleTypes, resolve: { extensions }, plugins: [createWorkletsPlugin()] }
     },
-    build: { sourcemap: "hidden", reportCompressedSize: false, rolldownOptions: { moduleTypes } },
+    build: {
+      sourcemap: "hidden",
+      reportCompressedSize: false,
+      // The screens are one chunk, as on the phone.
+      chunkSizeWarningLimit: 4096,
+      rolldownOptions: { moduleTypes, checks: { pluginTimings: false } }
+    },
     server: listenOptions,
     preview: listenOptions
   };
