@@ -1,1 +1,24 @@
 export * from "./entities";
+
+export type * from "./library/items";
+export { checkFileSize, MAX_CHAT_BYTES, MAX_FILE_BYTES } from "./library/limits";
+export { createUniqueName, getExportName, toSafeFileName, withUniqueName } from "./library/names";
+export { parseLibraryFile, type LibraryFile } from "./library/parseLibraryFile";
+export {
+  FormatError,
+  type ImportError,
+  type ImportWarning,
+  type UnsupportedKind
+} from "./library/problems";
+
+export { exportCharacterJson, type CharacterExport } from "./character/characterJson";
+export { exportCharacterPng } from "./character/characterPng";
+export { startsLikeChat } from "./chat/chatLines";
+export { createChatParser, type ChatParser } from "./chat/chatParser";
+export { createChatWriter, exportChat, type ChatExport, type ChatWriter } from "./chat/chatWriter";
+export { exportLorebook } from "./lorebook/lorebookJson";
+export { exportPersonaBackup, getPersonaAvatarFileName } from "./persona/personaBackup";
+export { isPng } from "./png/chunks";
+export { exportPreset } from "./preset/presetJson";
+export { exportQuickReplySet } from "./quickReply/quickReplyJson";
+export { exportRegexScripts } from "./regex/regexJson";

@@ -1,0 +1,104 @@
+import { strFromU8 } from "fflate";
+import { readCharacter } from "../character/characterJson";
+import { readCharacterPng } from "../character/characterPng";
+import { startsLikeChat } from "../chat/chatLines";
+import { parseChat } from "../chat/chatParser";
+import { toObject } from "../fields/json";
+import { readLorebookFile } from "../lorebook/lorebookJson";
+import { readPersonaBackup } from "../persona/personaBackup";
+import { isPng } from "../png/chunks";
+import { readPreset } from "../preset/presetJson";
+import { readQuickReplySet } from "../quickReply/quickReplyJson";
+import { readRegexFile } from "../regex/regexJson";
+import { detectFormat } from "./detectFormat";
+import type { LibraryItem, ParseResult } from "./items";
+import { checkFileSize } from "./limits";
+import { getFileStem } from "./names";
+import { parseJson } from "./parseJson";
+import { FormatError, type ImportError } from "./problems";
+
+export type LibraryFile = { name: string; bytes: Uint8Array } | { name: string; text: string };
+
+const ZIP_SIGNATURE = "PK\u0003\u0004";
+const IMAGE_SIGNATURE = /^(RIFF|GIF8|\xff\xd8\xff|.{4}ftyp)/s;
+const SIGNATURE_LENGTH = 8;
+
+function rejectOtherBinaryFormats(name: string, signature: string): void {
+  if (IMAGE_SIGNATURE.test(signature)) throw new FormatError({ cause: "notPng" });
+  if (!signature.startsWith(ZIP_SIGNATURE)) return;
+  const extension = name.toLowerCase().split(".").pop();
+  const kind = extension === "charx" || extension === "byaf" ? extension : "zipArchive";
+  throw new FormatError({ cause: "unsupported", kind });
+}
+
+function describeInvalidJson(name: string): ImportError {
+  if (/\.ya?ml$/i.test(name)) return { cause: "unsupported", kind: "yamlCard" };
+  return { cause: /\.png$/i.test(name) ? "notPng" : "invalidJson" };
+}
+
+function readJsonValue(name: string, value: unknown): LibraryItem {
+  const format = detectFormat(value);
+  const source = toObject(value);
+  const fileStem = getFileStem(name);
+  switch (format?.kind) {
+    case "character":
+      return readCharacter(source, fileStem);
+    case "lorebook":
+      return readLorebookFile(source, fileStem, format.dialect);
+    case "persona":
+      return readPersonaBackup(source);
+    case "preset":
+      return readPreset(source, fileStem, format.presetType);
+    case "quickReply":
+      return readQuickReplySet(source, fileStem);
+    case "regex":
+      return readRegexFile([value].flat(), fileStem);
+    case "chat": {
+      const lines = [value].flat().map(line => JSON.stringify(line));
+      return parseChat(name, lines.join("\n"));
+    }
+    case "unsupported":
+      throw new FormatError({ cause: "unsupported", kind: format.unsupportedKind });
+    case undefined:
+      throw new FormatError({ cause: "unknownFormat" });
+  }
+}
+
+function readText(name: string, text: string): LibraryItem {
+  if (!/\S/.test(text)) throw new FormatError({ cause: "emptyFile" });
+  if (startsLikeChat(text)) return parseChat(name, text);
+  const value = parseJson(text);
+  if (value === undefined) throw new FormatError(describeInvalidJson(name));
+  return readJsonValue(name, value);
+}
+
+function decodeText(name: string, bytes: Uint8Array): string {
+  rejectOtherBinaryFormats(name, strFromU8(bytes.subarray(0, SIGNATURE_LENGTH), true));
+  try {
+    return strFromU8(bytes);
+  } catch {
+    throw new FormatError(describeInvalidJson(name));
+  }
+}
+
+function readFile(file: LibraryFile): LibraryItem {
+  const { name } = file;
+  const sizeError = checkFileSize({ name, size: ("text" in file ? file.text : file.bytes).length });
+  if (sizeError) throw new FormatError(sizeError);
+  if ("text" in file) {
+    rejectOtherBinaryFormats(name, file.text.slice(0, SIGNATURE_LENGTH));
+    return readText(name, file.text);
+  }
+  if (isPng(file.bytes)) return readCharacterPng(file.bytes, getFileStem(name));
+  return readText(name, decodeText(name, file.bytes));
+}
+
+/** Parses a file of any supported kind. The content decides the kind. `file` is never modified. */
+export function parseLibraryFile(file: LibraryFile): ParseResult {
+  try {
+    return { ok: true, item: readFile(file) };
+  } catch (error) {
+    if (error instanceof FormatError) return { ok: false, error: error.detail };
+    throw error;
+  }
+}

@@ -1,0 +1,78 @@
+import { strToU8 } from "fflate";
+import {
+  exportCharacterJson,
+  exportChat,
+  exportLorebook,
+  exportPersonaBackup,
+  exportPreset,
+  exportQuickReplySet,
+  exportRegexScripts,
+  parseLibraryFile
+} from "../src";
+
+export function parseOrThrow(file) {
+  const result = parseLibraryFile(file);
+  if (!result.ok) throw new Error(`${file.name} was rejected: ${JSON.stringify(result.error)}`);
+  // Storage serializes entities as JSON.
+  return JSON.parse(JSON.stringify(result.item));
+}
+
+export function importJson(value, name = "Sample.json") {
+  return parseOrThrow({ name, bytes: strToU8(JSON.stringify(value)) });
+}
+
+export function formatLines(values) {
+  return values.map(value => JSON.stringify(value)).join("\n");
+}
+
+export function importLines(values) {
+  return parseOrThrow({ name: "Sample.jsonl", text: formatLines(values) });
+}
+
+export function toCharacterExport({ character, lorebook, scripts }) {
+  return { character, lorebooks: lorebook ? [lorebook] : [], scripts };
+}
+
+const EXPORTERS = {
+  character: item => exportCharacterJson(toCharacterExport(item)),
+  lorebook: item => exportLorebook(item.lorebook),
+  persona: item => exportPersonaBackup(item.personas, item.defaultIndex).text,
+  preset: item => exportPreset(item.preset, item.scripts),
+  regex: item => exportRegexScripts(item.scripts),
+  quickReply: item => exportQuickReplySet(item.quickReplySet),
+  chat: item => exportChat({ ...item, characterName: "Odile", userName: "Tamsin" }, item.messages)
+};
+
+export function exportText(item) {
+  return EXPORTERS[item.kind](item);
+}
+
+/** Returns the exported JSON value; for a chat, the array of its lines. */
+export function exportJson(item) {
+  const text = exportText(item);
+  if (item.kind !== "chat") return JSON.parse(text);
+  return text
+    .trimEnd()
+    .split("\n")
+    .map(line => JSON.parse(line));
+}
+
+/** Lists the paths of the values in `source` that `output` lacks or has changed. */
+export function findLostPaths(source, output, path = "") {
+  if (typeof source !== "object" || source === null) return source === output ? [] : [path];
+  if (typeof output !== "object" || output === null) return [path];
+  if (Array.isArray(source) !== Array.isArray(output)) return [path];
+  return Object.entries(source).flatMap(([key, value]) =>
+    Object.hasOwn(output, key)
+      ? findLostPaths(value, output[key], `${path}/${key}`)
+      : [`${path}/${key}`]
+  );
+}
+
+/** Returns the item's modelled values, without what only serves export or describes the file. */
+export function getModelledValues(item) {
+  const ignoredKeys = ["extensions", "warnings", "specVersion", "presetType", "hasAvatar"];
+  return JSON.parse(
+    JSON.stringify(item, (key, value) => (ignoredKeys.includes(key) ? undefined : value))
+  );
+}
