@@ -63,10 +63,10 @@ export function readQuickReplySet(source: JsonObject, fileStem: string): QuickRe
   return { kind: "quickReply", quickReplySet: normalizeName(draft, fileStem, warnings), warnings };
 }
 
-/** Always writes version 2, the only one that SillyTavern's import accepts. */
+/** Always writes the layout of version 2, the only one that SillyTavern imports. */
 export function exportQuickReplySet(set: Draft<QuickReplySet>): string {
   const remainder = getRemainder(set);
-  const isConverted = remainder?.version !== FORMAT_VERSION;
+  const isConverted = !Number.isInteger(remainder?.version);
   const values = { ...set, name: getExportName(set) };
   const output = writeFields(SET_TABLE, values, remainder, isConverted);
   const qrList = set.items.map(item => {
@@ -75,5 +75,6 @@ export function exportQuickReplySet(set: Draft<QuickReplySet>): string {
   });
   const largestId = set.items.reduce((largest, { id }) => Math.max(largest, id), 0);
   const idIndex = (number.decode(output.idIndex) ?? -1) >= largestId ? output.idIndex : largestId;
-  return formatJsonFile({ ...output, version: FORMAT_VERSION, qrList, idIndex });
+  const version = isConverted ? FORMAT_VERSION : output.version;
+  return formatJsonFile({ ...output, version, qrList, idIndex });
 }
