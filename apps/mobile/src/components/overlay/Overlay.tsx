@@ -1,0 +1,65 @@
+import { Portal } from "@gorhom/portal";
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
+import { createStore } from "zustand";
+
+export const coveringOverlayCountStore = createStore<number>()(() => 0);
+
+interface OverlayProps {
+  label: string;
+  /** Called for Android's Back, the screen reader's escape gesture and the Escape key. */
+  onRequestClose: () => void;
+  /** While its content animates out, the overlay no longer takes input. */
+  isClosing?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer, open while it is mounted. Phones use a portal, because iOS cannot present a
+ * share sheet or a second `Modal` while one closes. The portal's content has the app's contexts
+ * but not the screen's, and receives props one render late: keep input state inside it.
+ */
+export function Overlay(props: OverlayProps): ReactElement {
+  if (Platform.OS !== "web") return <PortalOverlay {...props} />;
+  return (
+    <Modal transparent aria-label={props.label} onRequestClose={props.onRequestClose}>
+      <View aria-hidden={props.isClosing} style={StyleSheet.absoluteFill}>
+        {props.children}
+      </View>
+    </Modal>
+  );
+}
+
+function PortalOverlay({
+  onRequestClose,
+  isClosing = false,
+  children
+}: OverlayProps): ReactElement {
+  const requestClose = useEffectEvent(onRequestClose);
+
+  useEffect(() => {
+    if (isClosing) return;
+    Keyboard.dismiss();
+    coveringOverlayCountStore.setState(count => count + 1);
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      requestClose();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+      coveringOverlayCountStore.setState(count => count - 1);
+    };
+  }, [isClosing]);
+
+  return (
+    <Portal>
+      <View
+        aria-hidden={isClosing}
+        onAccessibilityEscape={onRequestClose}
+        style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? "none" : "auto" }]}
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,4 @@
+export * from "./useAction";
+export * from "./useDevice";
+export * from "./useLibraryData";
+export * from "./useUnsavedChangesGuard";

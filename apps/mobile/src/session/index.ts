@@ -1,0 +1,10 @@
+export {
+  defineAccountSingleton,
+  useAccount,
+  useAccountScope,
+  useLibrary,
+  useServices,
+  useSessionStore,
+  type AccountScope
+} from "./contexts";
+export { createServerResource } from "./serverResource";
