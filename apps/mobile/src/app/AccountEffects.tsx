@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { showToast } from "../components";
+import { useModelCatalogEffects } from "../features/models";
+import { useWalletEffects } from "../features/wallet";
+import { useLibrary } from "../session";
+
+function useUnreadableRecordNotice(): void {
+  const { t } = useTranslation();
+  const { database } = useLibrary();
+  useEffect(() => {
+    const reportedKeys = new Set<string>();
+    return database.subscribeToUnreadableRecords(key => {
+      if (!reportedKeys.has(key)) showToast(t("errors.unreadable"), { tone: "warning" });
+      reportedKeys.add(key);
+    });
+  }, [database, t]);
+}
+
+/** The background work that runs while an account is signed in, whichever screen shows. */
+export function AccountEffects(): null {
+  useUnreadableRecordNotice();
+  useWalletEffects();
+  useModelCatalogEffects();
+  return null;
+}

@@ -1,0 +1,55 @@
+import { useEffect, type ReactElement } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { ErrorState, Logo, Screen, Skeleton } from "../components";
+import { AccountNavigator } from "../navigation/AccountNavigator";
+import { LINKING } from "../navigation/linking";
+import { SignedOutNavigator } from "../navigation/SignedOutNavigator";
+import { ThemedNavigationContainer } from "../navigation/ThemedNavigationContainer";
+import { AccountScopeContext, useSessionStore } from "../session/contexts";
+import { useTheme } from "../styles/theme";
+import { AccountEffects } from "./AccountEffects";
+
+/** Shows the launch state until the stored session has loaded, so sign-in never flashes. */
+export function SessionGate(): ReactElement {
+  const { tw } = useTheme();
+  const sessionStore = useSessionStore();
+  const { phase, restoreSession } = useStore(sessionStore);
+
+  useEffect(() => {
+    if (sessionStore.getState().phase.status === "loading") void restoreSession();
+  }, [sessionStore, restoreSession]);
+
+  switch (phase.status) {
+    case "loading":
+      return (
+        <View style={tw`flex-1 items-center justify-center bg-canvas`}>
+          <Skeleton>
+            <Logo size={96} />
+          </Skeleton>
+        </View>
+      );
+    case "failed":
+      return (
+        <Screen>
+          <ErrorState error={phase.error} onRetry={restoreSession} />
+        </Screen>
+      );
+    case "signedOut":
+    case "deletionPending":
+      return (
+        <ThemedNavigationContainer>
+          <SignedOutNavigator />
+        </ThemedNavigationContainer>
+      );
+    case "signedIn":
+      return (
+        <AccountScopeContext value={phase.scope}>
+          <ThemedNavigationContainer linking={LINKING}>
+            <AccountNavigator />
+            <AccountEffects />
+          </ThemedNavigationContainer>
+        </AccountScopeContext>
+      );
+  }
+}

@@ -1,0 +1,5 @@
+import type { ScreenMap } from "../../navigation/routes";
+
+export const modelScreens: ScreenMap = {};
+
+export { getModelCatalogResource, useModelCatalog, useModelCatalogEffects } from "./modelCatalog";

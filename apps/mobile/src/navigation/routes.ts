@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+
+export type TabRoutes = { Library: undefined; Chats: undefined };
+
+/** An editor without an id creates a new entity. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Character: { characterId?: string } | undefined;
+  Generator: undefined;
+  Import: undefined;
+  /** `messageKey` opens the chat at that message instead of the newest one. */
+  Chat: { chatId: string; messageKey?: string };
+  /** `requiredGems` is the price that the balance did not cover. */
+  Wallet: { requiredGems?: number } | undefined;
+  Settings: undefined;
+  Personas: undefined;
+  Persona: { personaId?: string } | undefined;
+  Lorebooks: undefined;
+  Lorebook: { lorebookId: string };
+  LoreEntry: { lorebookId: string; uid?: number };
+  Presets: undefined;
+  Preset: { presetId?: string } | undefined;
+  RegexScripts: undefined;
+  RegexScript: { scriptId?: string } | undefined;
+  QuickReplySets: undefined;
+  QuickReplySet: { setId?: string } | undefined;
+  Models: undefined;
+  ProviderKey: { keyId?: string } | undefined;
+  CloudSync: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** The stack screens that a feature contributes. */
+export type ScreenMap = { [Name in keyof StackRoutes]?: ComponentType<ScreenProps<Name>> };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing contract
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges the declarations
+    interface RootParamList extends StackRoutes {}
+  }
+}
