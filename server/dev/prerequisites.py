@@ -7,6 +7,7 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
 from dev.database import connect_to_maintenance_database
+from dev.settings import DevSettings
 from inkfern.redis_client import create_redis_client
 
 
@@ -26,3 +27,9 @@ def require_redis(redis_url: str) -> None:
         create_redis_client(redis_url).ping()
     except RedisError:
         sys.exit(f"Cannot connect to Redis at {make_url(redis_url)}: start it, or set REDIS_URL.")
+
+
+if __name__ == "__main__":
+    settings = DevSettings()
+    require_postgresql(settings.database_url)
+    require_redis(settings.redis_url)
