@@ -1,1 +1,2 @@
 export * from "./estimateTokenCount";
+export * from "./tokenLimits";

@@ -1,0 +1,10 @@
+export { activateLore } from "./activateLore";
+export type {
+  ActivatedLore,
+  ActivationReason,
+  LorebooksBySource,
+  LoreResult,
+  MatchLocation,
+  ScanMessage,
+  TriggeredLore
+} from "./loreTypes";

@@ -1,0 +1,76 @@
+import { analyzePattern, UNBOUNDED_QUANTIFIER_BITS } from "./analyzePattern";
+import { createBuiltInEngine, createLinearEngine, type Engine } from "./engines";
+
+/** From this length on, a search that can be quadratic runs on the linear engine. */
+const LONG_TEXT_LENGTH = 4096;
+const POLYNOMIAL_BITS = 2 * UNBOUNDED_QUANTIFIER_BITS;
+const UNSAFE_BITS = 3 * UNBOUNDED_QUANTIFIER_BITS;
+const MAX_CACHE_SIZE = 1000;
+
+const SCRIPT_LITERAL_PATTERN = /^\/(.+)\/([a-z]*)/i;
+const KEY_LITERAL_PATTERN = /^\/((?:[^\\/]|\\[^])+)\/([gimsuy]*)$/;
+
+export interface Pattern {
+  /**
+   * "bounded": the time is limited by the choice of engine.
+   * "unbounded": it backtracks and only the built-in engine can run it.
+   * "unsafe": as "unbounded", and a short text can block the engine.
+   */
+  risk: "bounded" | "unbounded" | "unsafe";
+  /** Only `RegexGuard` calls this. */
+  findMatches: Engine;
+}
+
+type CompilationResult = { pattern: Pattern; error?: never } | { pattern?: never; error: string };
+
+const cache = new Map<string, CompilationResult>();
+
+function createPattern(regex: RegExp): Pattern {
+  const { backtrackingBits, hasUnboundedQuantifier } = analyzePattern(regex);
+  const builtInEngine = createBuiltInEngine(regex);
+  const backtracks = backtrackingBits >= UNBOUNDED_QUANTIFIER_BITS;
+  if (!backtracks && !hasUnboundedQuantifier)
+    return { risk: "bounded", findMatches: builtInEngine };
+
+  const linearEngine = createLinearEngine(regex);
+  if (!linearEngine) {
+    const risk = backtrackingBits >= UNSAFE_BITS ? "unsafe" : backtracks ? "unbounded" : "bounded";
+    return { risk, findMatches: builtInEngine };
+  }
+  if (backtrackingBits >= POLYNOMIAL_BITS) return { risk: "bounded", findMatches: linearEngine };
+  return {
+    risk: "bounded",
+    findMatches: text => (text.length < LONG_TEXT_LENGTH ? builtInEngine : linearEngine)(text)
+  };
+}
+
+function compilePattern(source: string, flags: string): CompilationResult {
+  const cacheKey = `${flags}/${source}`;
+  let result = cache.get(cacheKey);
+  if (result) return result;
+  try {
+    result = { pattern: createPattern(new RegExp(source, flags)) };
+  } catch (error) {
+    result = { error: error instanceof Error ? error.message : String(error) };
+  }
+  if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+  cache.set(cacheKey, result);
+  return result;
+}
+
+/** Compiles `/pattern/flags`, or a bare pattern without flags. Only the first line is read. */
+export function compileScriptPattern(findRegex: string): CompilationResult {
+  const firstLine = /.+/.exec(findRegex)?.[0];
+  if (firstLine === undefined) return { error: "The pattern is empty" };
+  const [, source, flags = ""] = SCRIPT_LITERAL_PATTERN.exec(firstLine) ?? [];
+  if (source === undefined) return compilePattern(firstLine, "");
+  const hasValidFlags = /^[gimsu]*$/.test(flags) && new Set(flags).size === flags.length;
+  return hasValidFlags ? compilePattern(source, flags) : compilePattern(findRegex, "");
+}
+
+/** Returns null when the lore key is plain text, which includes an invalid pattern. */
+export function compileKeyPattern(key: string): Pattern | null {
+  const [, source, flags = ""] = KEY_LITERAL_PATTERN.exec(key) ?? [];
+  if (source === undefined) return null;
+  return compilePattern(source, flags.replace("g", "")).pattern ?? null;
+}
