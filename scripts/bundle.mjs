@@ -59,8 +59,8 @@ function assertOnlyReleaseModules(sourceMapPath) {
 }
 
 function reportOutput(filePath) {
-  const megabyteCount = (fs.statSync(filePath).size / 1e6).toFixed(1);
-  console.log(`${path.relative(ROOT_DIRECTORY, filePath)}: ${megabyteCount} MB`);
+  const kilobyteCount = Math.ceil(fs.statSync(filePath).size / 1000);
+  console.log(`${path.relative(ROOT_DIRECTORY, filePath)}: ${kilobyteCount} kB`);
 }
 
 function checkAutolinking() {
