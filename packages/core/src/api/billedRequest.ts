@@ -36,6 +36,6 @@ export async function sendBilledRequest<T>(
 
 function mayStillRun(error: unknown): boolean {
   if (error instanceof BackendError) return error.code === "unreachable";
-  if (error instanceof CompletionError) return ["timeout", "interrupted"].includes(error.code);
+  if (error instanceof CompletionError) return error.isConnectionLost;
   return error instanceof CancelledError;
 }

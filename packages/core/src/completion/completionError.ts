@@ -6,7 +6,7 @@ export type CompletionErrorCode =
   /** The stream ended before the reply did. */
   | "interrupted"
   | "empty_reply"
-  /** The output limit was reached before any text, usually by reasoning. */
+  /** The output limit was reached before any text, usually by reasoning, or within a summary. */
   | "output_limit_reached"
   /** The model's content filter withheld all text. */
   | "filtered"
@@ -43,5 +43,9 @@ export class CompletionError extends Error {
     readonly details: CompletionErrorDetails = {}
   ) {
     super(`The completion failed with code "${code}"`);
+  }
+
+  get isConnectionLost(): boolean {
+    return this.code === "timeout" || this.code === "interrupted";
   }
 }

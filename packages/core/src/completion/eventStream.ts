@@ -61,8 +61,11 @@ export async function postEventStream(
 
   let offset = 0;
   const parseNewText = (responseText: string): void => {
-    parser.feed(responseText.slice(offset));
-    offset = responseText.length;
+    // Only whole lines are consumed: an incomplete one can end in a partly decoded character.
+    const text = responseText.slice(offset);
+    const length = Math.max(text.lastIndexOf("\n"), text.lastIndexOf("\r")) + 1;
+    offset += length;
+    parser.feed(text.slice(0, length));
   };
   const handleProgress = (request: XMLHttpRequest): void => {
     if (hasEnded || failure) return;

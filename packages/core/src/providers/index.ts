@@ -1,0 +1,5 @@
+export * from "./providerCompletionClient";
+export { listProviderModels } from "./providerHttp";
+export * from "./providerKeySchema";
+export * from "./providerKeyStore";
+export * from "./providerTable";
