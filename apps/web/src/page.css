@@ -42,14 +42,17 @@ body {
   scrollbar-color: #80909680 transparent;
 }
 
-/* Drawn inside the element, because groups and cards clip their overflow. */
+/* Drawn inside the element, because groups and cards clip their overflow. The shadow separates
+   the ring from a button of the accent color. */
 :focus-visible {
   outline: 2px solid var(--focus-ring);
   outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--canvas);
 }
 
 /* Text fields show their focus with the caret and their own border. */
 textarea:focus-visible,
 input:not([type="checkbox"], [type="radio"], [type="range"]):focus-visible {
   outline: none;
+  box-shadow: none;
 }
