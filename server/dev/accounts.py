@@ -4,12 +4,13 @@ from datetime import date, timedelta
 from uuid import uuid4
 
 from pydantic import AwareDatetime, Field
+from sqlalchemy import update
 
 from inkfern.account.models import User
 from inkfern.account.service import find_or_create_user, find_user
 from inkfern.schemas import EmailAddress, Schema
 from inkfern.services import Services
-from inkfern.wallet.models import LedgerKind, LedgerReason
+from inkfern.wallet.models import GemLedgerEntry, LedgerKind, LedgerReason
 from inkfern.wallet.transaction import WalletTransaction, lock_wallet
 
 FREE_LOGIN = "free@inkfern.test"
@@ -39,6 +40,16 @@ def set_balances(transaction: WalletTransaction, state: AccountState) -> None:
         transaction.record_entry(kind, LedgerReason.GRANT, str(uuid4()), purchased_delta=delta)
 
 
+def set_last_claim_date(transaction: WalletTransaction, claim_date: date | None) -> None:
+    """Rename the refs of today's claim, whose unique index would refuse a second claim."""
+    transaction.wallet.last_claim_date = claim_date
+    transaction.session.execute(
+        update(GemLedgerEntry)
+        .filter_by(user_id=transaction.user.id, ref=transaction.now.date().isoformat())
+        .values(ref=str(uuid4()))
+    )
+
+
 def set_account_state(services: Services, state: AccountState) -> User:
     with services.database.begin() as session:
         user_id = find_or_create_user(session, state.email, services.get_time()).id
@@ -49,7 +60,7 @@ def set_account_state(services: Services, state: AccountState) -> User:
         if "deletion_requested_at" in state.model_fields_set:
             transaction.user.deletion_requested_at = state.deletion_requested_at
         if "last_claim_date" in state.model_fields_set:
-            transaction.wallet.last_claim_date = state.last_claim_date
+            set_last_claim_date(transaction, state.last_claim_date)
         transaction.has_changes = True
     return transaction.user
 

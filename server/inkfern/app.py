@@ -8,6 +8,7 @@ from flask import Response
 from flask.json.provider import DefaultJSONProvider
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
+from jwt import Key
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from inkfern import commands, health
@@ -56,7 +57,7 @@ def create_app(services: Services) -> APIFlask:
     app.json = JsonProvider(app)
     app.extensions[EXTENSION_NAME] = services
     app.config.update(
-        JWT_SECRET_KEY=settings.secret_key.get_secret_value(),
+        JWT_SECRET_KEY=Key.load(settings.secret_key.get_secret_value(), "HS256"),
         JWT_ACCESS_TOKEN_EXPIRES=False,
         JWT_DECODE_LEEWAY=timedelta(minutes=1),
         MAX_CONTENT_LENGTH=settings.max_request_bytes,

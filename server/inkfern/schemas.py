@@ -3,6 +3,7 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
+from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, EmailStr
 from pydantic.alias_generators import to_camel
 
@@ -23,10 +24,16 @@ def replace_lone_surrogates(value: object) -> object:
     return value.encode(errors="replace").decode() if isinstance(value, str) else value
 
 
+def normalize_email(value: str) -> str:
+    """Return the lowercase ASCII form, so that the account's address is the one SMTP receives."""
+    address = validate_email(value, allow_smtputf8=False, check_deliverability=False)
+    return str(address.ascii_email).lower()
+
+
 def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
 Text = Annotated[str, BeforeValidator(replace_lone_surrogates)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
 UtcDatetime = Annotated[datetime, AfterValidator(convert_to_utc)]

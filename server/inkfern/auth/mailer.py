@@ -1,18 +1,17 @@
 """Delivery of sign-in codes."""
 
+import smtplib
+import ssl
 from datetime import timedelta
 from typing import Protocol
 
-import gevent
-from flask import Flask
-from flask_mail import Mail, Message
+from flask import Flask, current_app
+from flask_mail import Connection, Mail, Message
 
 from inkfern.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 15
 IMPLICIT_TLS_PORT = 465
-
-mail = Mail()
 
 
 class Mailer(Protocol):
@@ -32,7 +31,25 @@ def configure_mail(app: Flask, settings: Settings) -> None:
         MAIL_USE_TLS=settings.smtp_use_tls and not uses_implicit_tls,
         MAIL_DEFAULT_SENDER=settings.smtp_sender,
     )
-    mail.init_app(app)
+    Mail(app)
+
+
+class VerifiedConnection(Connection):
+    """Adds what Flask-Mail's connection lacks: certificate verification and a timeout."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        mail = self.mail
+        context = ssl.create_default_context()
+        host = (
+            smtplib.SMTP_SSL(mail.server, mail.port, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+            if mail.use_ssl
+            else smtplib.SMTP(mail.server, mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+        )
+        if mail.use_tls:
+            host.starttls(context=context)
+        if mail.username and mail.password:
+            host.login(mail.username, mail.password)
+        return host
 
 
 class SmtpMailer:
@@ -46,6 +63,5 @@ class SmtpMailer:
                 "If you didn't ask for it, you can ignore this e-mail.\n"
             ),
         )
-        # Flask-Mail has no timeout option.
-        with gevent.Timeout(SMTP_TIMEOUT_SECONDS, TimeoutError("The SMTP server timed out.")):
-            mail.send(message)
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(message)

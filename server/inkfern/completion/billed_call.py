@@ -9,8 +9,9 @@ from uuid import UUID
 
 import gevent
 from gevent.queue import Empty, Queue
+from gevent.socket import wait_read
 
-from inkfern.completion.schemas import DoneEvent, TextEvent
+from inkfern.completion.schemas import DoneEvent, FinishReason, TextEvent
 from inkfern.completion.upstream import UpstreamError, UpstreamEvent
 from inkfern.completion.upstream_request import Prompt
 from inkfern.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
@@ -100,7 +101,11 @@ class BilledCall:
         raise create_upstream_error("The call exceeded upstream_timeout_seconds.")
 
     def read_text(self) -> str:
-        return "".join(event.text for event in self.read_events() if isinstance(event, TextEvent))
+        """Return the whole output. Output that the provider's filter cut short is unusable."""
+        events = list(self.read_events())
+        if DoneEvent(type="done", finish_reason=FinishReason.FILTERED) in events:
+            raise create_upstream_error("The output was filtered.")
+        return "".join(event.text for event in events if isinstance(event, TextEvent))
 
     def settle(self) -> None:
         """Make the charge final. No output may reach the client unless this returns."""
@@ -136,9 +141,13 @@ class BilledCall:
                 self._queue.put(event)
         except UpstreamError as error:
             self._queue.put(create_upstream_error(str(error)))
+        except Exception as error:
+            self._queue.put(create_upstream_error(f"Unexpected {type(error).__name__}."))
+            raise
 
     def _wait_for_disconnect(self, client_socket: socket.socket) -> None:
         """WSGI reports a disconnect only at a later write, which could follow the settlement."""
+        wait_read(client_socket.fileno())
         try:
             is_connected = bool(client_socket.recv(1, socket.MSG_PEEK))
         except OSError:

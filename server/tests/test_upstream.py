@@ -1,0 +1,101 @@
+"""The wire formats of OpenAI-compatible providers."""
+
+import json
+
+import httpx
+import pytest
+from flask import Flask, Response, request
+
+from dev.settings import DevSettings
+from inkfern.completion.schemas import ModelId
+from inkfern.completion.upstream import UpstreamClient, UpstreamError, parse_stream
+from inkfern.completion.upstream_request import Prompt, build_request_body
+from tests.support.servers import serve_application
+
+PROMPT = Prompt(ModelId.STANDARD, messages=[], max_tokens=100, temperature=2, top_p=1)
+DONE = "data: [DONE]\n\n"
+TEXT_EVENT = {"type": "text", "text": "é🌿\u2028"}
+DONE_EVENT = {"type": "done", "finishReason": "complete"}
+
+
+def format_chunk(content, finish_reason=None):
+    choice = {"delta": {"content": content}, "finish_reason": finish_reason}
+    return f"data: {json.dumps({'choices': [choice]}, ensure_ascii=False)}\n\n"
+
+
+def parse_bytewise(stream_text):
+    chunks = (bytes([byte]) for byte in stream_text.encode())
+    response = httpx.Response(200, headers={"Content-Type": "text/event-stream"}, content=chunks)
+    return [event.model_dump() for event in parse_stream(response)]
+
+
+TEXT_CHUNK = format_chunk(TEXT_EVENT["text"])
+
+
+@pytest.mark.parametrize(
+    "stream_text",
+    [
+        TEXT_CHUNK + DONE,
+        (TEXT_CHUNK + DONE).replace("\n", "\r\n").replace("data: ", "data:"),
+        ": PROCESSING\n\n" + format_chunk(None) + TEXT_CHUNK + 'data: {"choices": []}\n\n' + DONE,
+        format_chunk(TEXT_EVENT["text"], "tool_calls"),
+        format_chunk([{"type": "thinking", "thinking": []}, TEXT_EVENT]) + DONE,
+    ],
+    ids=["plain", "crlf", "comments-and-usage", "finish-without-done", "content-parts"],
+)
+def test_stream_variants_give_the_same_events(stream_text):
+    assert parse_bytewise(stream_text) == [TEXT_EVENT, DONE_EVENT]
+
+
+@pytest.mark.parametrize(
+    "stream_text",
+    [
+        TEXT_CHUNK,
+        'data: {"error": {"message": "secret"}}\n\n' + DONE,
+        format_chunk("", "error") + DONE,
+        "data: <html>secret\n\n",
+    ],
+    ids=["interrupted", "error-object", "error-finish-reason", "malformed"],
+)
+def test_broken_stream_raises_without_its_content(stream_text):
+    with pytest.raises(UpstreamError) as raised:
+        parse_bytewise(stream_text)
+
+    assert "secret" not in str(raised.value)
+
+
+@pytest.mark.parametrize(
+    ("base_url", "expected_options"),
+    [
+        ("https://api.openai.com/v1", {"max_completion_tokens": 100, "store": False}),
+        (
+            "https://openrouter.ai/api/v1",
+            {"max_completion_tokens": 100, "provider": {"data_collection": "deny"}},
+        ),
+        ("https://api.mistral.ai/v1", {"max_tokens": 100, "temperature": 1.5}),
+        ("https://models.example/v1", {"max_tokens": 100}),
+    ],
+)
+def test_body_has_only_the_options_of_its_provider(base_url, expected_options):
+    settings = DevSettings(_env_file=None, upstream_base_url=base_url)
+
+    common = {"model": "stand-in-standard", "messages": [], "stream": True, "temperature": 2}
+    assert build_request_body(settings, PROMPT) == common | expected_options
+
+
+@pytest.mark.parametrize("rejected_name", ["temperature", "max_tokens"])
+def test_rejected_parameter_is_retried_without_it(rejected_name):
+    provider = Flask(__name__)
+
+    @provider.post("/chat/completions")
+    def complete_chat():
+        if rejected_name in request.json:
+            return {"error": {"message": f"Unsupported parameter: {rejected_name}"}}, 400
+        assert request.json.keys() & {"max_tokens", "max_completion_tokens"}
+        return Response(TEXT_CHUNK + DONE, mimetype="text/event-stream")
+
+    with serve_application(provider) as base_url:
+        client = UpstreamClient(DevSettings(_env_file=None, upstream_base_url=base_url))
+        events = [event.model_dump() for event in client.stream_events(PROMPT)]
+
+    assert events == [TEXT_EVENT, DONE_EVENT]
