@@ -66,7 +66,7 @@ test("a revoked session returns to sign-in and keeps the library", async () => {
 });
 
 test("an account pending deletion opens after Restore account", async () => {
-  const user = { deletionRequestedAt: new Date().toISOString() };
+  const user = { deletionRequestedAt: Date.now() };
   const { backend } = await renderApp({ isSignedIn: false, user });
   await signIn(backend);
   await pressControl("Restore account");
