@@ -28,6 +28,8 @@ module.exports = {
     "<rootDir>/test/setUpNetwork.ts"
   ],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  // Metro uses the source. The CommonJS build captures all of react-native in its worklets.
+  moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
   transform: {
     "\\.(m?js|tsx?)$": ["babel-jest", { configFile: require.resolve("./babel.config.js") }]
   },

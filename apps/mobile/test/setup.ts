@@ -11,3 +11,14 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default
 );
+
+// Warnings that the libraries raise only under Jest: timers of the real navigator and store
+// updates end outside act(), and the sheet expects native views and web-only dependency lists.
+const EXPECTED_WARNINGS =
+  /not wrapped in act|Dependencies should only be used on the web|scrollable node handle/;
+for (const level of ["warn", "error"] as const) {
+  const log = console[level];
+  console[level] = (...values) => {
+    if (!EXPECTED_WARNINGS.test(String(values[0]))) log(...values);
+  };
+}

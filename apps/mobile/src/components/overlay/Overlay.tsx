@@ -23,7 +23,12 @@ export function Overlay(props: OverlayProps): ReactElement {
   if (Platform.OS !== "web") return <PortalOverlay {...props} />;
   return (
     <Modal transparent aria-label={props.label} onRequestClose={props.onRequestClose}>
-      <View aria-hidden={props.isClosing} style={StyleSheet.absoluteFill}>
+      {/* Takes the initial focus: a control that is still sliding in would scroll the layer. */}
+      <View
+        tabIndex={-1}
+        aria-hidden={props.isClosing}
+        style={[StyleSheet.absoluteFill, { outlineWidth: 0 }]}
+      >
         {props.children}
       </View>
     </Modal>
