@@ -21,4 +21,5 @@ export { exportPersonaBackup, getPersonaAvatarFileName } from "./persona/persona
 export { isPng } from "./png/chunks";
 export { exportPreset } from "./preset/presetJson";
 export { exportQuickReplySet } from "./quickReply/quickReplyJson";
+export { parseFindRegex } from "./regex/findRegex";
 export { exportRegexScripts } from "./regex/regexJson";

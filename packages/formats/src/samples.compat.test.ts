@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { inflateSync } from "node:zlib";
 import { decode } from "png-chunk-text";
 import extractChunks from "png-chunks-extract";
 import { exportCharacterPng, isPng, parseLibraryFile } from ".";
@@ -11,7 +12,6 @@ import {
   parseOrThrow,
   toCharacterExport
 } from "../test/roundTrip";
-import { inflateSync } from "node:zlib";
 
 const samplesDirectory = path.resolve(
   __dirname,

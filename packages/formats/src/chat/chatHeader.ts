@@ -70,18 +70,21 @@ const HEADER_TABLE = createFieldTable(
   }
 );
 
+function readLink(header: JsonObject, key: string): string | null {
+  return text.decode(toObject(header.chat_metadata)[key]) || null;
+}
+
 /** `source` is undefined for a file without a header line. */
 export function readChatHeader(source: JsonObject | undefined, title: string): HeaderDetails {
   const { values, remainder } = readFields(HEADER_TABLE, source ?? {});
   const { scenario, exampleMessages, systemPrompt, variables, ...authorsNote } = values;
   const overrides = { scenario, exampleMessages, systemPrompt };
-  const metadata = toObject(remainder.chat_metadata);
   const characterName = text.decode(remainder.character_name)?.trim();
   return {
     settings: { title, authorsNote, overrides, extensions: source ? { remainder } : {} },
     variables,
-    lorebookName: text.decode(metadata.world_info) || null,
-    personaAvatarFileName: text.decode(metadata.persona) || null,
+    lorebookName: readLink(remainder, "world_info"),
+    personaAvatarFileName: readLink(remainder, "persona"),
     suggestedCharacterName: characterName && characterName !== UNUSED_NAME ? characterName : null
   };
 }
@@ -93,8 +96,7 @@ export function writeChatHeader(content: ChatHeaderExport): JsonObject {
   const header = writeFields(HEADER_TABLE, values, getRemainder(settings) ?? newHeader);
   const links = { world_info: content.lorebookName, persona: content.personaAvatarFileName };
   for (const [key, value] of Object.entries(links)) {
-    const isChanged =
-      value !== undefined && value !== (toObject(header.chat_metadata)[key] || null);
+    const isChanged = value !== undefined && value !== readLink(header, key);
     if (isChanged) setPath(header, ["chat_metadata", key], value ?? undefined);
   }
   return header;

@@ -2,6 +2,8 @@ import { isObject, type JsonObject } from "../fields/json";
 import { parseJson } from "../library/parseJson";
 import { FormatError } from "../library/problems";
 
+const FIRST_LINES = /^([^\r\n]*)\s*([^\r\n]*)\s*([^\r\n]*)/;
+
 export function isChatMessage(source: JsonObject): boolean {
   return "mes" in source || Array.isArray(source.swipes);
 }
@@ -23,15 +25,15 @@ export function parseChatLine(line: string): JsonObject | undefined {
 }
 
 /**
- * Whether a file that begins with `head` is a JSONL chat, for choosing `createChatParser`. The
- * second line decides when the first is damaged. Only lines that end within `head` count, except
- * the second.
+ * Whether a file that begins with `head` is a JSONL chat, for choosing `createChatParser`. Up to
+ * three lines decide, because the first may be damaged. A file of one line gives false.
  */
 export function startsLikeChat(head: string): boolean {
-  const [, first = "", second = ""] = /^([^\r\n]*)[\r\n]\s*([^\r\n]*)/.exec(head.trimStart()) ?? [];
-  if (!first.includes('"') || second === "") return false;
-  return [first, second].some(line => {
-    const source = parseChatLine(line.trim());
+  const lines = (FIRST_LINES.exec(head.trimStart()) ?? []).slice(1).map(line => line.trim());
+  const opensJsonDocument = /^(\[|\{$)/.test(lines[0] ?? "");
+  if (opensJsonDocument || !lines[1]) return false;
+  return lines.some(line => {
+    const source = parseChatLine(line);
     return source !== undefined && (isChatHeader(source) || isChatMessage(source));
   });
 }

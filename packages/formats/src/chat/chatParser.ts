@@ -20,6 +20,7 @@ export interface ChatParser {
 export function createChatParser(fileName: string): ChatParser {
   let header: JsonObject | undefined;
   let pendingText = "";
+  let endsWithCarriageReturn = false;
   let inputLength = 0;
   let lineNumber = 0;
   let messageCount = 0;
@@ -62,7 +63,9 @@ export function createChatParser(fileName: string): ChatParser {
       if (inputLength > MAX_CHAT_BYTES) return [];
       if (typeof chunk === "string") decodedText = chunk;
       else decoder.push(chunk);
-      const lines = decodedText.split("\n");
+      const text = endsWithCarriageReturn ? decodedText.replace(/^\n/, "") : decodedText;
+      if (decodedText !== "") endsWithCarriageReturn = decodedText.endsWith("\r");
+      const lines = text.split(text.includes("\r") ? /\r\n?|\n/ : "\n");
       lines[0] = pendingText + lines[0];
       pendingText = lines.pop() ?? "";
       return lines.flatMap(readLine);

@@ -1,7 +1,14 @@
 import crc32 from "crc-32";
 import { z } from "zod";
 import type { Role, Swipe } from "../entities";
-import { boolean, count, createCodec, text, textSchema } from "../fields/codecs";
+import {
+  boolean,
+  count,
+  createCodec,
+  createPrimitiveCodec,
+  text,
+  textSchema
+} from "../fields/codecs";
 import { createFieldTable, optional, required } from "../fields/fieldTable";
 import { toObject, type JsonObject } from "../fields/json";
 
@@ -14,7 +21,7 @@ const messageTextSchema = z.union([
   z.object({ message: textSchema }).transform(({ message }) => message)
 ]);
 
-const messageText = createCodec(messageTextSchema, { blank: "" });
+const messageText = createPrimitiveCodec("string", messageTextSchema, { blank: "" });
 const swipeTexts = createCodec(z.array(messageTextSchema.catch("")), { blank: [] });
 
 export const MESSAGE_TABLE = createFieldTable(

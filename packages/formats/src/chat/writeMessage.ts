@@ -1,5 +1,5 @@
 import type { Swipe } from "../entities";
-import { getRemainder, readFields, writeFields } from "../fields/fieldTable";
+import { getRemainder, decodeFields, writeFields } from "../fields/fieldTable";
 import { isObject, setPath, toArray, toObject, type JsonObject } from "../fields/json";
 import type { ImportedMessage } from "../library/items";
 import {
@@ -55,7 +55,7 @@ export function writeMessage(message: ImportedMessage, fallbackName: string): Js
   const { activeSwipe, role } = message;
   const remainder = getRemainder(message);
   const base = { ...(remainder ?? createBase(message, fallbackName)) };
-  const original = readFields(MESSAGE_TABLE, base).values;
+  const original = decodeFields(MESSAGE_TABLE, base);
   const record = (message.extensions.swipeRecord as SwipeRecord | undefined) ?? NO_SWIPES;
   const shownSwipe = message.swipes[activeSwipe] ?? EMPTY_SWIPE;
   const isListed = message.swipes.length > 1 || record !== NO_SWIPES;

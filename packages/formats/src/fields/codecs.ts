@@ -50,7 +50,34 @@ function splitAtCommas(value: string): string[] {
   return items.map(item => item.trim()).filter(Boolean);
 }
 
-export const text = createCodec(textSchema, { blank: "" });
+/**
+ * Accepts a value that already has the JavaScript `type` without running `schema`. A lorebook has
+ * tens of thousands of such values, and each schema call is slow without a JIT.
+ */
+export function createPrimitiveCodec<Value extends string | boolean>(
+  type: "string" | "boolean",
+  schema: z.ZodType<Value>,
+  overrides: Partial<Codec<Value>> = {}
+): Codec<Value> {
+  const decode = (raw: unknown): Value | undefined =>
+    typeof raw === type ? (raw as Value) : schema.safeParse(raw).data;
+  return createCodec(schema, { decode, ...overrides });
+}
+
+export function mapCodec<Value>(
+  codec: Codec<Value>,
+  convert: (value: Value) => Value
+): Codec<Value> {
+  return {
+    ...codec,
+    decode(raw) {
+      const value = codec.decode(raw);
+      return value === undefined ? undefined : convert(value);
+    }
+  };
+}
+
+export const text = createPrimitiveCodec("string", textSchema, { blank: "" });
 
 /** An empty text defers to the field's next location. */
 export const nonEmptyText: Codec<string> = {
@@ -58,15 +85,17 @@ export const nonEmptyText: Codec<string> = {
   decode: raw => text.decode(raw) || undefined
 };
 
-export const number = createCodec(numberSchema);
-export const integer = createCodec(numberSchema.transform(Math.trunc));
-export const count = createCodec(numberSchema.transform(value => Math.max(0, Math.trunc(value))));
-export const boolean = createCodec(booleanSchema);
+export const number = createCodec(numberSchema, {
+  decode: raw => (Number.isFinite(raw) ? (raw as number) : numberSchema.safeParse(raw).data)
+});
+export const integer = mapCodec(number, Math.trunc);
+export const count = mapCodec(integer, value => Math.max(0, value));
+export const boolean = createPrimitiveCodec("boolean", booleanSchema);
 
-export const invertedBoolean = createCodec(
-  booleanSchema.transform(value => !value),
-  { encode: value => !value }
-);
+export const invertedBoolean: Codec<boolean> = {
+  ...mapCodec(boolean, value => !value),
+  encode: value => !value
+};
 
 export const textList = createCodec(
   createListSchema(value => (value === "" ? [] : [value])),

@@ -25,6 +25,7 @@ export type FieldLocations<Values> = {
 interface Field {
   key: string;
   locations: Location<unknown>[];
+  hasRequiredLocation: boolean;
   defaultValue: unknown;
 }
 
@@ -45,11 +46,15 @@ export function createFieldTable<Values extends object>(
   defaults: Values,
   locations: FieldLocations<NoInfer<Values>>
 ): FieldTable<Values> {
-  const fields = Object.entries(locations).map(([key, value]) => ({
-    key,
-    locations: [value].flat() as Location<unknown>[],
-    defaultValue: (defaults as JsonObject)[key]
-  }));
+  const fields = Object.entries(locations).map(([key, value]): Field => {
+    const list = [value].flat() as Location<unknown>[];
+    return {
+      key,
+      locations: list,
+      hasRequiredLocation: list.some(({ isRequired }) => isRequired),
+      defaultValue: (defaults as JsonObject)[key]
+    };
+  });
   return { defaults, fields };
 }
 
@@ -72,19 +77,42 @@ function blankField({ locations }: Field, value: unknown, remainder: JsonObject)
   for (const { path, codec } of present) setPath(remainder, path, codec.blank);
 }
 
+export function decodeFields<Values extends object>(
+  table: FieldTable<Values>,
+  source: JsonObject
+): Values {
+  const values = { ...table.defaults };
+  for (const field of table.fields) (values as JsonObject)[field.key] = decodeField(field, source);
+  return values;
+}
+
 export function readFields<Values extends object>(
   table: FieldTable<Values>,
   source: JsonObject
 ): { values: Values; remainder: JsonObject } {
-  const values = { ...table.defaults };
+  const values = decodeFields(table, source);
   const remainder = { ...source };
   for (const field of table.fields) {
-    const value = decodeField(field, source);
-    (values as JsonObject)[field.key] = value;
     const blank = field.locations[0]?.codec.blank;
+    const value = (values as JsonObject)[field.key];
     if (blank !== undefined && !isEqual(value, blank)) blankField(field, value, remainder);
   }
   return { values, remainder };
+}
+
+function writeField(field: Field, value: unknown, output: JsonObject, isComplete: boolean): void {
+  const { locations } = field;
+  const isChanged = !isEqual(value, decodeField(field, output));
+  if (!isChanged && !isComplete && !field.hasRequiredLocation) return;
+  const needsCanonical =
+    isComplete || (isChanged && locations.every(({ path }) => getPath(output, path) === undefined));
+  for (const location of locations) {
+    const raw = getPath(output, location.path);
+    const isAdded = location.isRequired || (needsCanonical && location === locations[0]);
+    if (raw === undefined ? isAdded : isChanged) {
+      setPath(output, location.path, location.codec.encode(value, raw));
+    }
+  }
 }
 
 /**
@@ -99,17 +127,7 @@ export function writeFields<Values extends object>(
 ): JsonObject {
   const output = { ...remainder };
   for (const field of table.fields) {
-    const value = (values as JsonObject)[field.key];
-    const isChanged = !isEqual(value, decodeField(field, output));
-    const needsCanonical =
-      isComplete ||
-      (isChanged && field.locations.every(({ path }) => getPath(output, path) === undefined));
-    field.locations.forEach(({ path, codec, isRequired }, index) => {
-      const raw = getPath(output, path);
-      const isWritten =
-        raw === undefined ? isRequired || (needsCanonical && index === 0) : isChanged;
-      if (isWritten) setPath(output, path, codec.encode(value, raw));
-    });
+    writeField(field, (values as JsonObject)[field.key], output, isComplete);
   }
   return output;
 }

@@ -14,6 +14,7 @@ export function toArray(value: unknown): unknown[] {
 
 export function isEqual(left: unknown, right: unknown): boolean {
   if (left === right) return true;
+  if (typeof left !== "object") return false;
   if (Array.isArray(left) && Array.isArray(right)) {
     return left.length === right.length && left.every((item, index) => isEqual(item, right[index]));
   }
@@ -29,21 +30,23 @@ export function omitKeys(source: JsonObject, keys: readonly string[]): JsonObjec
 }
 
 export function getPath(source: JsonObject, path: readonly string[]): unknown {
-  let value: unknown = source;
-  for (const key of path) {
+  let value = source[path[0] as string];
+  for (let index = 1; index < path.length; index++) {
     if (!isObject(value)) return undefined;
-    value = value[key];
+    value = value[path[index] as string];
   }
   return value;
 }
 
 /** Mutates `target` only: nested objects on `path` are replaced by copies. */
 export function setPath(target: JsonObject, path: readonly string[], value: unknown): void {
+  const lastIndex = path.length - 1;
   let parent = target;
-  path.forEach((key, index) => {
-    if (index === path.length - 1) parent[key] = value;
-    else parent = parent[key] = { ...toObject(parent[key]) };
-  });
+  for (let index = 0; index < lastIndex; index++) {
+    const key = path[index] as string;
+    parent = parent[key] = { ...toObject(parent[key]) };
+  }
+  parent[path[lastIndex] as string] = value;
 }
 
 export function formatJsonFile(value: unknown): string {

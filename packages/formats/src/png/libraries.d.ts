@@ -9,5 +9,4 @@ declare module "png-chunks-extract" {
 
 declare module "png-chunk-text" {
   export function decode(data: Uint8Array): { keyword: string; text: string };
-  export function encode(keyword: string, text: string): { name: string; data: Uint8Array };
 }

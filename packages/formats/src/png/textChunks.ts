@@ -1,5 +1,5 @@
-import { strFromU8, Unzlib } from "fflate";
-import { decode, encode } from "png-chunk-text";
+import { strFromU8, strToU8, Unzlib } from "fflate";
+import { decode } from "png-chunk-text";
 import { MAX_FILE_BYTES } from "../library/limits";
 import { FormatError } from "../library/problems";
 import { createChunk, type PngChunk } from "./chunks";
@@ -13,7 +13,7 @@ const INFLATE_STEP_BYTES = 4096;
 export function getKeyword({ type, data }: PngChunk): string | null {
   if (!TEXT_CHUNK_TYPES.includes(type)) return null;
   const end = data.subarray(0, MAX_KEYWORD_LENGTH + 1).indexOf(0);
-  return end === -1 ? null : strFromU8(data.subarray(0, end), true).toLowerCase();
+  return end === -1 ? null : decode(data.subarray(0, end)).keyword.toLowerCase();
 }
 
 function inflateText(data: Uint8Array): string {
@@ -35,8 +35,9 @@ function inflateText(data: Uint8Array): string {
 
 /** Returns the chunk's text with one character per byte. */
 function readLatin1Text({ type, data }: PngChunk): string {
-  if (type === "tEXt") return decode(data).text;
   const body = data.subarray(data.indexOf(0) + 1);
+  // png-chunk-text appends one character at a time, which takes ten times as long without a JIT.
+  if (type === "tEXt") return strFromU8(body, true);
   if (type === "zTXt") return inflateText(body.subarray(1));
   // iTXt: compression flag, compression method, language tag, NUL, translated keyword, NUL, text.
   const content = body.subarray(body.indexOf(0, body.indexOf(0, 2) + 1) + 1);
@@ -53,6 +54,6 @@ export function readBase64Chunk(chunk: PngChunk): string {
 }
 
 export function createBase64Chunk(keyword: string, text: string): PngChunk {
-  const { name, data } = encode(keyword, btoa(unescape(encodeURIComponent(text))));
-  return createChunk(name, data);
+  const base64 = btoa(unescape(encodeURIComponent(text)));
+  return createChunk("tEXt", strToU8(`${keyword}\0${base64}`));
 }

@@ -1,5 +1,5 @@
 import { createPresetDraft, PRESET_RANGES, type Draft, type Preset } from "../entities";
-import { createEnumCodec, integer, number, text, type Codec } from "../fields/codecs";
+import { createEnumCodec, integer, mapCodec, number, text, type Codec } from "../fields/codecs";
 import {
   createFieldTable,
   optional,
@@ -27,13 +27,7 @@ function clampSampler(sampler: Sampler, value: number): number {
 }
 
 function locateSampler(sampler: Sampler, ...paths: string[]): Location<number>[] {
-  const codec: Codec<number> = {
-    ...SAMPLER_CODECS[sampler],
-    decode(raw) {
-      const value = SAMPLER_CODECS[sampler].decode(raw);
-      return value === undefined ? undefined : clampSampler(sampler, value);
-    }
-  };
+  const codec = mapCodec(SAMPLER_CODECS[sampler], value => clampSampler(sampler, value));
   return paths.map(path => optional(path, codec));
 }
 

@@ -10,7 +10,7 @@ import {
   number,
   text
 } from "../fields/codecs";
-import { createFieldTable, optional, readFields, writeFields } from "../fields/fieldTable";
+import { createFieldTable, optional, decodeFields, writeFields } from "../fields/fieldTable";
 import { isEqual, toArray, type JsonObject } from "../fields/json";
 import {
   BUILT_IN_IDENTIFIERS,
@@ -67,7 +67,7 @@ function readBlocks(source: JsonObject): PromptBlock[] {
     const prompt = prompts.get(identifier);
     const isBuiltIn = BUILT_IN_IDENTIFIERS.includes(identifier);
     if (!prompt && !isBuiltIn) return [];
-    const { isInjected, depth, order, ...values } = readFields(PROMPT_TABLE, prompt ?? {}).values;
+    const { isInjected, depth, order, ...values } = decodeFields(PROMPT_TABLE, prompt ?? {});
     const isMarker = isBuiltIn
       ? !BUILT_IN_TEXT_IDENTIFIERS.includes(identifier)
       : (boolean.decode(prompt?.marker) ?? false);
@@ -115,7 +115,7 @@ export function extractPrompts(remainder: JsonObject): Prompts {
 
 function writePrompt(block: PromptBlock, imported?: PromptBlock, prompt?: JsonObject): JsonObject {
   const { identifier, injection, isMarker } = block;
-  const original = readFields(PROMPT_TABLE, prompt ?? {}).values;
+  const original = decodeFields(PROMPT_TABLE, prompt ?? {});
   const values = { ...original, ...block, ...injection, isInjected: injection !== null };
   if (prompt && block.name === imported?.name) values.name = original.name;
   if (prompt && block.content === imported?.content) values.content = original.content;
@@ -126,6 +126,19 @@ function writePrompt(block: PromptBlock, imported?: PromptBlock, prompt?: JsonOb
   return writeFields(PROMPT_TABLE, values, base, !isMarker);
 }
 
+/** Adds a "main" or "jailbreak" block for text that the user gave to a preset without that block. */
+function addMissingBlocks({ blocks, promptTemplate, postHistory }: Prompts): PromptBlock[] {
+  const createMissing = (identifier: string): PromptBlock[] =>
+    blocks.some(block => block.identifier === identifier)
+      ? []
+      : readBlocks({ prompt_order: [{ identifier, enabled: true }] });
+  return [
+    ...(promptTemplate === getDefaultTemplate() ? [] : createMissing("main")),
+    ...blocks,
+    ...(postHistory === "" ? [] : createMissing("jailbreak"))
+  ];
+}
+
 /** Writes the preset's prompts and their order over a copy of `source`. */
 export function writePrompts(preset: Draft<Preset>, source: JsonObject): JsonObject {
   const importedBlocks = readBlocks(source);
@@ -134,10 +147,12 @@ export function writePrompts(preset: Draft<Preset>, source: JsonObject): JsonObj
     ["main", preset.promptTemplate],
     ["jailbreak", preset.postHistory]
   ]);
-  const blocks = (preset.blocks.length > 0 ? preset.blocks : importedBlocks).map(block => ({
-    ...block,
-    content: presetTexts.get(block.identifier) ?? block.content
-  }));
+  const blocks = (preset.blocks.length > 0 ? addMissingBlocks(preset) : importedBlocks).map(
+    block => ({
+      ...block,
+      content: presetTexts.get(block.identifier) ?? block.content
+    })
+  );
   const current = new Map(blocks.map(block => [block.identifier, block]));
   const sourcePrompts = indexByIdentifier(source.prompts);
 

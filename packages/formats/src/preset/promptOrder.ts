@@ -76,11 +76,18 @@ export function writePromptOrder(
     return enabled || !importedIdentifiers.has(identifier) ? { identifier, enabled } : [];
   });
   const blockIdentifiers = new Set([...importedIdentifiers, ...blocks.map(b => b.identifier)]);
+  const isBlockItem = (item: unknown): boolean => blockIdentifiers.has(getIdentifier(item) ?? "");
+  const isFirstItem = (item: unknown): boolean =>
+    itemsByIdentifier.get(getIdentifier(item) ?? "") === item;
+  const keepsSequence = sourceItems
+    .filter(item => isBlockItem(item) && isFirstItem(item))
+    .every((item, index) => getIdentifier(item) === getIdentifier(pendingItems[index]));
   let pendingIndex = 0;
   const order = sourceItems.flatMap((item): unknown => {
-    const identifier = getIdentifier(item) ?? "";
-    const isBlock = blockIdentifiers.has(identifier) && itemsByIdentifier.get(identifier) === item;
-    return isBlock ? (pendingItems[pendingIndex++] ?? []) : [item];
+    if (!isBlockItem(item)) return [item];
+    if (isFirstItem(item)) return pendingItems[pendingIndex++] ?? [];
+    // A repeated item would take precedence over a block that moved behind it.
+    return keepsSequence ? [item] : [];
   });
   order.push(...pendingItems.slice(pendingIndex));
 

@@ -18,6 +18,7 @@ import {
 } from "../fields/codecs";
 import {
   createFieldTable,
+  decodeFields,
   getRemainder,
   optional,
   readFields,
@@ -116,7 +117,7 @@ function writeScript(script: Script): JsonObject {
   if (!remainder || !hasLegacyDisplayCode(remainder)) {
     return writeFields(SCRIPT_TABLE, values, remainder);
   }
-  const { placement, displayOnly, promptOnly } = readFields(SCRIPT_TABLE, remainder).values;
+  const { placement, displayOnly, promptOnly } = decodeFields(SCRIPT_TABLE, remainder);
   const keepsLegacyCode =
     script.displayOnly && script.promptOnly && isEqual(placement, script.placement);
   return keepsLegacyCode
