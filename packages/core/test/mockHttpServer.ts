@@ -68,11 +68,14 @@ export function setUpMockHttpServer() {
   });
 
   beforeEach(async () => {
+    // jsdom logs each network and CORS failure, as a browser's console does.
+    jest.spyOn(console, "error").mockImplementation();
     await new Promise<void>(resolve => server.listen(0, "127.0.0.1", resolve));
     const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
     Object.assign(mock, { url, allowsCors: true, requests: [], responders: [] });
   });
   afterEach(async () => {
+    jest.restoreAllMocks();
     server.closeAllConnections();
     await new Promise(resolve => server.close(resolve));
   });
