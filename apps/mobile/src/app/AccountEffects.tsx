@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../components";
 import { useModelCatalogEffects } from "../features/models";
+import { useRegexEffects } from "../features/regex";
 import { useWalletEffects } from "../features/wallet";
 import { useLibrary } from "../session";
 
@@ -20,6 +21,7 @@ function useUnreadableRecordNotice(): void {
 /** The background work that runs while an account is signed in, whichever screen shows. */
 export function AccountEffects(): null {
   useUnreadableRecordNotice();
+  useRegexEffects();
   useWalletEffects();
   useModelCatalogEffects();
   return null;

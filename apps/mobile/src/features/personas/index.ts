@@ -1,3 +1,4 @@
 import type { ScreenMap } from "../../navigation/routes";
 
 export const personaScreens: ScreenMap = {};
+export { PersonaSheet } from "./PersonaSheet";

@@ -3,6 +3,7 @@ export { character } from "./character";
 export { chat } from "./chat";
 export { chatList } from "./chatList";
 export { common } from "./common";
+export { editing } from "./editing";
 export { generator } from "./generator";
 export { importing } from "./importing";
 export { library } from "./library";
