@@ -11,6 +11,8 @@ export interface PatternAnalysis {
   backtrackingBits: number;
   /** Whether an attempt can read to the end of the text, which makes a search quadratic. */
   hasUnboundedQuantifier: boolean;
+  /** A pattern without unbounded parts that matches wherever a match of the whole can start. */
+  prefixSource: string;
 }
 
 type Container = AST.Pattern | AST.Group | AST.CapturingGroup | AST.LookaroundAssertion;
@@ -47,10 +49,13 @@ function findSuccessor(element: AST.Element): AST.Node | null {
 function isDeterministic(quantifier: AST.Quantifier, flags: string): boolean {
   const successor = findSuccessor(quantifier);
   if (successor === null) return true;
-  if (successor.type === "Assertion") return successor.kind === "end";
   const { element } = quantifier;
-  if (successor.type !== "Character" || !element.type.startsWith("Character")) return false;
-  return !new RegExp(element.raw, flags).test(String.fromCodePoint(successor.value));
+  const excludesCharacter = (character: string): boolean =>
+    element.type.startsWith("Character") && !new RegExp(element.raw, flags).test(character);
+  if (successor.type === "Assertion" && successor.kind === "end") {
+    return !flags.includes("m") || excludesCharacter("\n");
+  }
+  return successor.type === "Character" && excludesCharacter(String.fromCodePoint(successor.value));
 }
 
 function measureQuantifier(quantifier: AST.Quantifier, flags: string): number {
@@ -75,6 +80,21 @@ function measureElement(element: AST.Element, flags: string): number {
   return "alternatives" in element ? measureContainer(element, flags) : 0;
 }
 
+function isUnbounded({ max }: AST.Quantifier): boolean {
+  return max === Infinity;
+}
+
+function getBoundedPrefix({ elements }: AST.Alternative, flags: string): string {
+  let prefix = "";
+  let bits = 0;
+  for (const element of elements) {
+    bits += measureElement(element, flags);
+    if (bits >= UNBOUNDED_QUANTIFIER_BITS || containsQuantifier(element, isUnbounded)) break;
+    prefix += element.raw;
+  }
+  return prefix;
+}
+
 /** Estimates the worst case of `regex` on a backtracking engine from its syntax tree. */
 export function analyzePattern(regex: RegExp): PatternAnalysis {
   const tree = parser.parsePattern(regex.source, 0, regex.source.length, {
@@ -82,6 +102,7 @@ export function analyzePattern(regex: RegExp): PatternAnalysis {
   });
   return {
     backtrackingBits: measureContainer(tree, regex.flags),
-    hasUnboundedQuantifier: containsQuantifier(tree, ({ max }) => max === Infinity)
+    hasUnboundedQuantifier: containsQuantifier(tree, isUnbounded),
+    prefixSource: tree.alternatives.map(branch => getBoundedPrefix(branch, regex.flags)).join("|")
   };
 }

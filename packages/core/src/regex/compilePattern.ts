@@ -1,8 +1,8 @@
 import { analyzePattern, UNBOUNDED_QUANTIFIER_BITS } from "./analyzePattern";
 import { createBuiltInEngine, createLinearEngine, type Engine } from "./engines";
 
-/** From this length on, a search that can be quadratic runs on the linear engine. */
-const LONG_TEXT_LENGTH = 4096;
+/** The most steps, as start indexes times text length, for a quadratic built-in search. */
+const MAX_STEP_COUNT = 4096 ** 2;
 const POLYNOMIAL_BITS = 2 * UNBOUNDED_QUANTIFIER_BITS;
 const UNSAFE_BITS = 3 * UNBOUNDED_QUANTIFIER_BITS;
 const MAX_CACHE_SIZE = 1000;
@@ -25,8 +25,14 @@ type CompilationResult = { pattern: Pattern; error?: never } | { pattern?: never
 
 const cache = new Map<string, CompilationResult>();
 
+function hasMoreMatches(text: string, globalRegex: RegExp, limit: number): boolean {
+  const matches = text.matchAll(globalRegex);
+  for (let count = 0; count <= limit; count++) if (matches.next().done) return false;
+  return true;
+}
+
 function createPattern(regex: RegExp): Pattern {
-  const { backtrackingBits, hasUnboundedQuantifier } = analyzePattern(regex);
+  const { backtrackingBits, hasUnboundedQuantifier, prefixSource } = analyzePattern(regex);
   const builtInEngine = createBuiltInEngine(regex);
   const backtracks = backtrackingBits >= UNBOUNDED_QUANTIFIER_BITS;
   if (!backtracks && !hasUnboundedQuantifier)
@@ -37,10 +43,17 @@ function createPattern(regex: RegExp): Pattern {
     const risk = backtrackingBits >= UNSAFE_BITS ? "unsafe" : backtracks ? "unbounded" : "bounded";
     return { risk, findMatches: builtInEngine };
   }
-  if (backtrackingBits >= POLYNOMIAL_BITS) return { risk: "bounded", findMatches: linearEngine };
+
+  // The linear engine is far slower on ordinary text, so it runs only where it is needed.
+  const prefix = new RegExp(prefixSource, `${regex.flags.replace("g", "")}g`);
+  const needsLinearEngine = (text: string): boolean => {
+    if (backtrackingBits >= POLYNOMIAL_BITS) return hasMoreMatches(text, prefix, 0);
+    const maxStartCount = MAX_STEP_COUNT / text.length;
+    return text.length > maxStartCount && hasMoreMatches(text, prefix, maxStartCount);
+  };
   return {
     risk: "bounded",
-    findMatches: text => (text.length < LONG_TEXT_LENGTH ? builtInEngine : linearEngine)(text)
+    findMatches: text => (needsLinearEngine(text) ? linearEngine : builtInEngine)(text)
   };
 }
 
