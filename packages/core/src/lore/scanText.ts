@@ -1,3 +1,5 @@
+import { NgramFilter } from "./ngramFilter";
+
 const WORD_PATTERN = /\w+/g;
 const WORD_CHARACTER_PATTERN = /\w/;
 const SEGMENT_PREFIX = "\x01";
@@ -9,6 +11,7 @@ export const NOT_FOUND = -1;
 class JoinedText {
   readonly text: string;
   private readonly endOffsets: number[];
+  private ngramFilter: NgramFilter | undefined;
 
   constructor(segments: readonly string[]) {
     this.text = segments.map(segment => SEGMENT_PREFIX + segment).join(SEGMENT_SEPARATOR);
@@ -29,6 +32,8 @@ class JoinedText {
   /** A word boundary is any character outside `[A-Za-z0-9_]`, so CJK text needs no spaces. */
   findSegment(needle: string, isWholeWord: boolean): number {
     const { text } = this;
+    this.ngramFilter ??= new NgramFilter(text);
+    if (!this.ngramFilter.mayContain(needle)) return NOT_FOUND;
     for (let start = text.indexOf(needle); start >= 0; start = text.indexOf(needle, start + 1)) {
       const adjacentText = text.charAt(start - 1) + text.charAt(start + needle.length);
       if (!isWholeWord || !WORD_CHARACTER_PATTERN.test(adjacentText)) {
@@ -36,37 +41,6 @@ class JoinedText {
       }
     }
     return NOT_FOUND;
-  }
-}
-
-/** A Bloom filter of a text's 2-grams and 4-grams. It rules out most substring searches. */
-class NgramFilter {
-  private readonly table: Uint8Array;
-
-  constructor(text: string) {
-    this.table = new Uint8Array(text.length * 16 + 1);
-    this.visitSlots(text, slot => (this.table[slot] = 1) === 1);
-  }
-
-  mayContain(needle: string): boolean {
-    return this.visitSlots(needle, slot => this.table[slot] === 1);
-  }
-
-  /** Stops and returns false as soon as `visitSlot` does. */
-  private visitSlots(text: string, visitSlot: (slot: number) => boolean): boolean {
-    const slotCount = this.table.length;
-    let previousBigram = 0;
-    let secondPreviousBigram = 0;
-    for (let index = 1; index < text.length; index++) {
-      const bigram = text.charCodeAt(index - 1) * 8191 + text.charCodeAt(index);
-      if (!visitSlot(bigram % slotCount)) return false;
-      if (index >= 3 && !visitSlot((secondPreviousBigram * 131071 + bigram) % slotCount)) {
-        return false;
-      }
-      secondPreviousBigram = previousBigram;
-      previousBigram = bigram;
-    }
-    return true;
   }
 }
 
@@ -86,7 +60,6 @@ export class ScanText {
   private readonly lowerCaseSegments: string[];
   private readonly searchResults = new Map<string, number>();
   private wordIndex: Map<string, number> | undefined;
-  private ngramFilter: NgramFilter | undefined;
 
   constructor(segments: readonly string[]) {
     this.lowerCaseSegments = segments.map(segment => segment.toLowerCase());
@@ -96,12 +69,8 @@ export class ScanText {
 
   /** The index of the first segment that contains `key`, or `NOT_FOUND`. */
   findPlainKey(key: PlainKey, caseSensitive: boolean, matchWholeWords: boolean): number {
-    if (matchWholeWords && key.isSingleWord) {
-      const segmentIndex = this.getWordIndex().get(key.lowerCaseText) ?? NOT_FOUND;
-      if (segmentIndex === NOT_FOUND || !caseSensitive) return segmentIndex;
-    } else {
-      this.ngramFilter ??= new NgramFilter(this.lowerCase.text);
-      if (!this.ngramFilter.mayContain(key.lowerCaseText)) return NOT_FOUND;
+    if (matchWholeWords && key.isSingleWord && !caseSensitive) {
+      return this.getWordIndex().get(key.lowerCaseText) ?? NOT_FOUND;
     }
     const isWholeWord = matchWholeWords && !key.hasWhitespace;
     return this.memoizeSearch(`${caseSensitive}:${isWholeWord}:${key.text}`, () =>

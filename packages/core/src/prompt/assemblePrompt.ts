@@ -36,7 +36,7 @@ function createFittingLayout(input: PromptInput, promptBudget: number): PromptLa
   for (;;) {
     const layout = createPromptLayout(input, loreBudget);
     const excessTokens = sumTokens(listRequiredSegments(layout)) - promptBudget;
-    const loreTokens = Math.min(loreBudget, sumTokens(layout.lore.activated));
+    const loreTokens = sumTokens(layout.lore.activated.filter(({ entry }) => !entry.ignoreBudget));
     if (excessTokens <= 0 || loreTokens <= 0) return layout;
     loreBudget = Math.min(loreTokens - excessTokens, Math.floor(loreTokens * 0.75));
   }
