@@ -22,10 +22,14 @@ EXTENSION_NAME = "inkfern"
 
 @dataclass(frozen=True)
 class Services:
-    """`with services.database.begin() as session` holds a connection for that block only."""
+    """`with services.database.begin() as session` holds a connection for that block only.
+
+    `autocommit_database` saves a single statement the round trips of BEGIN and COMMIT.
+    """
 
     settings: Settings
     database: sessionmaker[Session]
+    autocommit_database: sessionmaker[Session]
     redis: Redis
     events: EventPublisher
     signals: SignalBus
@@ -51,6 +55,7 @@ def create_services(
     return Services(
         settings=settings,
         database=sessionmaker(engine, expire_on_commit=False),
+        autocommit_database=sessionmaker(engine.execution_options(isolation_level="AUTOCOMMIT")),
         redis=redis,
         events=EventPublisher(settings),
         signals=SignalBus(redis, settings.redis_namespace),

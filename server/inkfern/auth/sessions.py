@@ -41,7 +41,7 @@ def authenticate_token(services: Services, token: str) -> Identity:
         session_id = UUID(decode_token(token)["sub"])
     except (JWTExtendedException, PyJWTError, ValueError) as error:
         raise create_unauthorized_error() from error
-    with services.database() as session:
+    with services.autocommit_database() as session:
         user = session.scalar(select(User).join(AuthSession).where(AuthSession.id == session_id))
     if user is None or user.is_purge_due(services.get_time()):
         raise create_unauthorized_error()

@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 import gevent
-from gevent.queue import Empty, Queue
+from gevent.event import Event
 from gevent.socket import wait_read
 
 from inkfern.completion.schemas import DoneEvent, FinishReason, TextEvent
@@ -45,7 +45,7 @@ def cancel_call(services: Services, user_id: UUID, request_id: str) -> None:
 class BilledCall:
     """Construction debits the charge and starts the call; the owner must call `close`.
 
-    A greenlet reads the upstream into a queue, so the owner can send keep-alives and notice a
+    A greenlet reads the upstream into a buffer, so the owner can send keep-alives and notice a
     cancellation while the upstream is silent. No database connection is held in between.
     """
 
@@ -58,7 +58,9 @@ class BilledCall:
     ) -> None:
         self._services = services
         self._charge = charge
-        self._queue: Queue[UpstreamEvent | ApiError] = Queue()
+        self._unread_events: list[UpstreamEvent] = []
+        self._error: ApiError | None = None
+        self._has_update = Event()
         self._topic = get_cancellation_topic(charge.user_id, charge.request_id)
         self._is_cancelled = False
         self.status = RequestStatus.PENDING
@@ -77,32 +79,27 @@ class BilledCall:
         if client_socket is not None:
             self._greenlets.append(gevent.spawn(self._wait_for_disconnect, client_socket))
 
-    def read_events(self) -> Iterator[UpstreamEvent | None]:
-        """Yield events up to the `DoneEvent`, and `None` after each idle keep-alive interval.
+    def read_batches(self) -> Iterator[list[UpstreamEvent]]:
+        """Yield the buffered events until the `DoneEvent`, and `[]` after each idle interval.
 
-        Raises `ApiError` on cancellation, upstream failure or timeout.
+        Batches grow when the worker falls behind, which lowers its cost per event. Raises
+        `ApiError` on cancellation, upstream failure or timeout.
         """
         while (remaining_seconds := self._deadline - time.monotonic()) > 0:
-            try:
-                event = self._queue.get(
-                    timeout=min(remaining_seconds, self._services.settings.keep_alive_seconds)
-                )
-            except Empty:
-                yield None
-                continue
-            if isinstance(event, ApiError):
-                raise event
-            yield event
-            if isinstance(event, DoneEvent):
+            batch = self._take_batch(
+                min(remaining_seconds, self._services.settings.keep_alive_seconds)
+            )
+            yield batch
+            if batch and isinstance(batch[-1], DoneEvent):
                 return
             # Until settlement the deadline is fixed, which `refund_stale_requests` relies on.
-            if self.status is RequestStatus.SETTLED:
+            if batch and self.status is RequestStatus.SETTLED:
                 self._reset_deadline()
         raise create_upstream_error("The call exceeded upstream_timeout_seconds.")
 
     def read_text(self) -> str:
         """Return the whole output. Output that the provider's filter cut short is unusable."""
-        events = list(self.read_events())
+        events = [event for batch in self.read_batches() for event in batch]
         if DoneEvent(type="done", finish_reason=FinishReason.FILTERED) in events:
             raise create_upstream_error("The output was filtered.")
         return "".join(event.text for event in events if isinstance(event, TextEvent))
@@ -128,21 +125,39 @@ class BilledCall:
         except DATABASE_OUTAGE_ERRORS as error:
             logger.error("Refund deferred to refund_stale_requests: %s", error)
 
+    def _take_batch(self, timeout_seconds: float) -> list[UpstreamEvent]:
+        """Events that preceded an error are returned before the error is raised."""
+        if self._error is None:
+            self._has_update.wait(timeout_seconds)
+            self._has_update.clear()
+        batch, self._unread_events = self._unread_events, []
+        if self._error and not batch:
+            raise self._error
+        return batch
+
+    def _fail(self, error: ApiError) -> None:
+        self._error = self._error or error
+        self._has_update.set()
+
     def _reset_deadline(self) -> None:
         self._deadline = time.monotonic() + self._services.settings.upstream_timeout_seconds
 
     def _cancel(self) -> None:
         self._is_cancelled = True
-        self._queue.put(create_cancelled_error())
+        self._unread_events.clear()
+        self._fail(create_cancelled_error())
 
     def _read_upstream(self, prompt: Prompt) -> None:
         try:
             for event in self._services.upstream.stream_events(prompt):
-                self._queue.put(event)
+                if self._is_cancelled:
+                    return
+                self._unread_events.append(event)
+                self._has_update.set()
         except UpstreamError as error:
-            self._queue.put(create_upstream_error(str(error)))
+            self._fail(create_upstream_error(str(error)))
         except Exception as error:
-            self._queue.put(create_upstream_error(f"Unexpected {type(error).__name__}."))
+            self._fail(create_upstream_error(f"Unexpected {type(error).__name__}."))
             raise
 
     def _wait_for_disconnect(self, client_socket: socket.socket) -> None:

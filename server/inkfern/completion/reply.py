@@ -1,6 +1,6 @@
 """A streamed chat reply, as server-sent events."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 
 from inkfern.completion.billed_call import BilledCall, create_upstream_error
 from inkfern.completion.catalog import MODELS, check_token_limit
@@ -22,26 +22,24 @@ def build_reply_prompt(request: CompletionRequest) -> Prompt:
     return Prompt(model.id, request.messages, max_tokens, request.temperature, request.top_p)
 
 
-def format_event(event: UpstreamEvent | ErrorEvent | None) -> str:
-    return KEEP_ALIVE_COMMENT if event is None else f"data: {event.model_dump_json()}\n\n"
+def format_events(events: Sequence[UpstreamEvent | ErrorEvent]) -> str:
+    return "".join(f"data: {event.model_dump_json()}\n\n" for event in events) or KEEP_ALIVE_COMMENT
 
 
 def relay_events(call: BilledCall) -> Iterator[str]:
     """Withhold all output until the first visible text has settled the charge."""
-    events = call.read_events()
+    batches = call.read_batches()
     withheld: list[UpstreamEvent] = []
-    for event in events:
-        if event is None:
-            yield KEEP_ALIVE_COMMENT
-            continue
-        withheld.append(event)
-        if isinstance(event, TextEvent) and event.text.strip():
+    for batch in batches:
+        withheld += batch
+        if any(isinstance(event, TextEvent) and event.text.strip() for event in batch):
             break
+        yield KEEP_ALIVE_COMMENT
     else:
         raise create_upstream_error("The reply has no text.")
     call.settle()
-    yield "".join(map(format_event, withheld))
-    yield from map(format_event, events)
+    yield format_events(withheld)
+    yield from map(format_events, batches)
 
 
 def stream_reply(call: BilledCall) -> Iterator[str]:
@@ -58,4 +56,4 @@ def stream_reply(call: BilledCall) -> Iterator[str]:
 def report_failure(call: BilledCall, code: ErrorCode) -> str:
     call.close()
     is_refunded = call.status is RequestStatus.REFUNDED
-    return format_event(ErrorEvent(type="error", code=code, refunded=is_refunded))
+    return format_events([ErrorEvent(type="error", code=code, refunded=is_refunded)])

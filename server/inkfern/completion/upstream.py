@@ -14,7 +14,8 @@ from inkfern.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 10
 # Each stream occupies a connection; gunicorn's `worker_connections` bounds their number.
-POOL_LIMITS = httpx.Limits(max_connections=None, max_keepalive_connections=32)
+# httpx polls every idle connection under its pool lock, so only a few are kept.
+POOL_LIMITS = httpx.Limits(max_connections=None, max_keepalive_connections=4)
 PARAMETER_ERROR_STATUSES = {400, 422}
 FAILED_FINISH_REASONS = {"error", "insufficient_system_resource"}
 FINISH_REASONS = {

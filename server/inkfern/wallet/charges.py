@@ -68,6 +68,7 @@ def finish_pending_request(
         update(BilledRequest)
         .filter_by(user_id=user_id, request_id=request_id, status=RequestStatus.PENDING)
         .values(status=status)
+        .execution_options(synchronize_session=False)
         .returning(BilledRequest)
     )
 
@@ -102,7 +103,7 @@ def debit_request(services: Services, charge: Charge) -> None:
 
 def settle_request(services: Services, user_id: UUID, request_id: str) -> bool:
     """Make the charge final. Return false if the request is no longer pending."""
-    with services.database.begin() as session:
+    with services.autocommit_database() as session:
         billed = finish_pending_request(session, user_id, request_id, RequestStatus.SETTLED)
     return billed is not None
 

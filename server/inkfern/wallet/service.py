@@ -28,7 +28,7 @@ def describe_wallet(user: User, wallet: GemWallet, now: datetime) -> Wallet:
 
 
 def read_wallet(services: Services, user_id: UUID) -> Wallet:
-    with services.database() as session:
+    with services.autocommit_database() as session:
         user, wallet = load_wallet(session, user_id)
     return describe_wallet(user, wallet, services.get_time())
 
