@@ -1,3 +1,6 @@
 import type { ScreenMap } from "../../navigation/routes";
 
+export { useExport } from "./useExport";
+export { useStartImport } from "./useStartImport";
+
 export const importScreens: ScreenMap = {};

@@ -1,0 +1,1 @@
+export { exportItem, type ExportRequest } from "./exportItem";
