@@ -1,3 +1,4 @@
+import { parseFindRegex } from "@inkfern/formats";
 import { analyzePattern, UNBOUNDED_QUANTIFIER_BITS } from "./analyzePattern";
 import { createBuiltInEngine, createLinearEngine, type Engine } from "./engines";
 
@@ -7,7 +8,6 @@ const POLYNOMIAL_BITS = 2 * UNBOUNDED_QUANTIFIER_BITS;
 const UNSAFE_BITS = 3 * UNBOUNDED_QUANTIFIER_BITS;
 const MAX_CACHE_SIZE = 1000;
 
-const SCRIPT_LITERAL_PATTERN = /^\/(.+)\/([a-z]*)/i;
 const KEY_LITERAL_PATTERN = /^\/((?:[^\\/]|\\[^])+)\/([gimsuy]*)$/;
 
 export interface Pattern {
@@ -73,12 +73,8 @@ function compilePattern(source: string, flags: string): CompilationResult {
 
 /** Compiles `/pattern/flags`, or a bare pattern without flags. Only the first line is read. */
 export function compileScriptPattern(findRegex: string): CompilationResult {
-  const firstLine = /.+/.exec(findRegex)?.[0];
-  if (firstLine === undefined) return { error: "The pattern is empty" };
-  const [, source, flags = ""] = SCRIPT_LITERAL_PATTERN.exec(firstLine) ?? [];
-  if (source === undefined) return compilePattern(firstLine, "");
-  const hasValidFlags = /^[gimsu]*$/.test(flags) && new Set(flags).size === flags.length;
-  return hasValidFlags ? compilePattern(source, flags) : compilePattern(findRegex, "");
+  const parsed = parseFindRegex(findRegex);
+  return parsed ? compilePattern(parsed.source, parsed.flags) : { error: "The pattern is empty" };
 }
 
 /** Returns null when the lore key is plain text, which includes an invalid pattern. */
