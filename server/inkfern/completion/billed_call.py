@@ -21,6 +21,11 @@ from inkfern.wallet.models import RequestStatus
 
 logger = logging.getLogger(__name__)
 
+# Shared by all streams of a worker. System calls per batch dominate the cost of relaying, so this
+# bound leaves CPU time for new requests. The first text of a reply is never delayed.
+BATCHES_PER_SECOND = 1000
+MAX_BATCH_INTERVAL_SECONDS = 0.5
+
 
 def create_upstream_error(cause: str) -> ApiError:
     """Log `cause` for the operator, and return an error that tells the client nothing of it."""
@@ -82,8 +87,7 @@ class BilledCall:
     def read_batches(self) -> Iterator[list[UpstreamEvent]]:
         """Yield the buffered events until the `DoneEvent`, and `[]` after each idle interval.
 
-        Batches grow when the worker falls behind, which lowers its cost per event. Raises
-        `ApiError` on cancellation, upstream failure or timeout.
+        Raises `ApiError` on cancellation, upstream failure or timeout.
         """
         while (remaining_seconds := self._deadline - time.monotonic()) > 0:
             batch = self._take_batch(
@@ -147,9 +151,16 @@ class BilledCall:
         self._unread_events.clear()
         self._fail(create_cancelled_error())
 
+    def _get_batch_interval(self) -> float:
+        """Let events accumulate in the socket for longer the more streams this worker relays."""
+        stream_count = self._services.upstream.open_stream_count
+        return min(stream_count / BATCHES_PER_SECOND, MAX_BATCH_INTERVAL_SECONDS)
+
     def _read_upstream(self, prompt: Prompt) -> None:
         try:
             for event in self._services.upstream.stream_events(prompt):
+                if self.status is RequestStatus.SETTLED and not self._unread_events:
+                    gevent.sleep(self._get_batch_interval())
                 if self._is_cancelled:
                     return
                 self._unread_events.append(event)

@@ -97,6 +97,7 @@ def parse_stream(response: httpx.Response) -> Iterator[UpstreamEvent]:
 
 class UpstreamClient:
     def __init__(self, settings: Settings) -> None:
+        self.open_stream_count = 0
         self._settings = settings
         self._client = httpx.Client(
             base_url=settings.upstream_base_url,
@@ -109,6 +110,7 @@ class UpstreamClient:
 
     def stream_events(self, prompt: Prompt) -> Iterator[UpstreamEvent]:
         """Yield text and reasoning, then one `DoneEvent`, or raise `UpstreamError`."""
+        self.open_stream_count += 1
         try:
             with closing(self._open_stream(prompt)) as response:
                 if not response.is_success:
@@ -116,6 +118,8 @@ class UpstreamClient:
                 yield from parse_stream(response)
         except httpx.HTTPError as error:
             raise UpstreamError(f"The request failed with {type(error).__name__}.") from error
+        finally:
+            self.open_stream_count -= 1
 
     def _open_stream(self, prompt: Prompt) -> httpx.Response:
         """Retry once if the upstream rejects a parameter that the request can do without."""
