@@ -3,6 +3,7 @@ export { Button, IconButton } from "./Button";
 export { Banner } from "./feedback/Banner";
 export { EmptyState } from "./feedback/EmptyState";
 export { ProgressBar } from "./feedback/ProgressBar";
+export { RetryItem } from "./feedback/RetryItem";
 export { Skeleton, SkeletonRows } from "./feedback/Skeleton";
 export { ErrorState, LoadableView, NoResultsState, NotFoundState } from "./feedback/states";
 export { showErrorToast, showToast } from "./feedback/toast";

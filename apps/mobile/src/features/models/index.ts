@@ -3,3 +3,7 @@ import type { ScreenMap } from "../../navigation/routes";
 export const modelScreens: ScreenMap = {};
 
 export { getModelCatalogResource, useModelCatalog, useModelCatalogEffects } from "./modelCatalog";
+export type { ModelProblem } from "./modelRefs";
+export { ModelSheet } from "./ModelSheet";
+export { resolveCompletionModel, type CompletionModel } from "./resolveCompletionModel";
+export { useModelSummary } from "./useModelSummary";
