@@ -58,6 +58,13 @@ export const PALETTES: Record<ColorScheme, Palette> = { light, dark };
 
 export const BRAND_COLORS = { tile: "#0b3d31", frond: "#3dd6a0", nib: "#e8efef" };
 
+/** The balance card, in both color schemes. */
+export const WALLET_COLORS = {
+  gradient: ["#3b2a86", "#0d5a4e"],
+  gem: "#d9ccff",
+  onButton: "#12201f"
+} as const;
+
 type Gradient = readonly [string, string];
 
 const PORTRAIT_GRADIENTS = [

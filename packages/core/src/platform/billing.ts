@@ -6,6 +6,10 @@ export interface StoreProduct {
 
 export interface StorePurchase {
   productId: string;
+  /** The store's id of this payment. Each renewal has its own. */
+  transactionId: string;
+  /** The account that `purchase` was called for, as the store kept it with the payment. */
+  accountId: string;
   /** Opaque to the app; the server verifies it. */
   receipt: string;
 }
@@ -20,7 +24,8 @@ export class StoreUnavailableError extends Error {
 /** The app store's billing. Each method rejects with `StoreUnavailableError` without a store. */
 export interface Billing {
   getProducts(): Promise<StoreProduct[]>;
-  purchase(productId: string): Promise<PurchaseResult>;
+  /** `accountId` is the App Store's `appAccountToken` and Google Play's `obfuscatedAccountId`. */
+  purchase(productId: string, accountId: string): Promise<PurchaseResult>;
   /** Asks the store for the user's earlier purchases; it may show a store sign-in. */
   restore(): Promise<StorePurchase[]>;
   /** The purchases that the store already holds on this device, without any prompt. */

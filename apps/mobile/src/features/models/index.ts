@@ -2,6 +2,7 @@ import type { ScreenMap } from "../../navigation/routes";
 
 export const modelScreens: ScreenMap = {};
 
+export { describeProviderError } from "./describeProviderError";
 export { getModelCatalogResource, useModelCatalog, useModelCatalogEffects } from "./modelCatalog";
 export type { ModelProblem } from "./modelRefs";
 export { ModelSheet } from "./ModelSheet";

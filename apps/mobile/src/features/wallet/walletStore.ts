@@ -13,7 +13,7 @@ export function getBalance(wallet: Wallet): number {
 
 /** Compares the expiry with the clock, because an offline device has only its last wallet. */
 export function hasProPlan(wallet: Wallet | undefined): boolean {
-  return wallet?.proExpiresAt != null && Date.parse(wallet.proExpiresAt) > Date.now();
+  return wallet?.plan === "pro" && Date.parse(wallet.proExpiresAt ?? "") > Date.now();
 }
 
 export function useWallet(): Loadable<Wallet> {

@@ -1,0 +1,70 @@
+import type { Product } from "@inkfern/core/api";
+import { PurchaseRecorder, type PurchaseOutcome } from "@inkfern/core/billing";
+import { createStore } from "zustand";
+import { showToast } from "../../components";
+import { i18next } from "../../i18n";
+import { defineAccountSingleton } from "../../session";
+import { getWalletResource } from "./walletStore";
+
+export type PurchaseNotice = Exclude<PurchaseOutcome, "credited" | "cancelled">;
+
+interface PurchaseState {
+  /** The product whose purchase is in progress. */
+  activeProductId?: string;
+  /** Why the last purchase is not credited. */
+  notice?: PurchaseNotice;
+  purchaseProduct: (product: Product) => Promise<void>;
+  /** Credits the payments that were interrupted, approved later or renewed. */
+  completePurchases: () => Promise<void>;
+  restorePurchases: () => Promise<void>;
+}
+
+export const getPurchaseStore = defineAccountSingleton(scope => {
+  const { services, backend, library, accountId, signal } = scope;
+  const recorder = new PurchaseRecorder({
+    billing: services.billing,
+    backend,
+    store: library.store,
+    accountId,
+    signal,
+    onWalletChange: getWalletResource(scope).set
+  });
+
+  function announceSuccess(message: string): void {
+    services.haptics.trigger("success");
+    showToast(message);
+  }
+
+  return createStore<PurchaseState>()((setState, getState) => ({
+    async purchaseProduct({ id, gems }) {
+      if (getState().activeProductId) return;
+      setState({ activeProductId: id, notice: undefined });
+      const outcome = await recorder
+        .purchaseProduct(id)
+        .finally(() => setState({ activeProductId: undefined }));
+      if (outcome === "cancelled") showToast(i18next.t("wallet:purchase.cancelled"));
+      else if (outcome !== "credited") setState({ notice: outcome });
+      else if (gems) announceSuccess(i18next.t("wallet:purchase.gemsAdded", { count: gems }));
+      else announceSuccess(i18next.t("wallet:purchase.proStarted"));
+    },
+
+    async completePurchases() {
+      const creditedCount = await recorder.recordInterruptedPurchases();
+      if (creditedCount === 0 || !getState().notice) return;
+      setState({ notice: undefined });
+      announceSuccess(i18next.t("wallet:purchase.completed"));
+    },
+
+    async restorePurchases() {
+      const { restoredCount, refusedCount } = await recorder.restorePurchases();
+      if (restoredCount > 0) {
+        if (getState().notice !== "pending") setState({ notice: undefined });
+        announceSuccess(i18next.t("wallet:restore.restored"));
+      } else if (refusedCount > 0) {
+        showToast(i18next.t("wallet:restore.refused"), { tone: "warning" });
+      } else {
+        showToast(i18next.t("wallet:restore.none"));
+      }
+    }
+  }));
+});
