@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../components";
+import { useChatEffects } from "../features/chat";
 import { useModelCatalogEffects } from "../features/models";
 import { useRegexEffects } from "../features/regex";
 import { useWalletEffects } from "../features/wallet";
@@ -24,5 +25,6 @@ export function AccountEffects(): null {
   useRegexEffects();
   useWalletEffects();
   useModelCatalogEffects();
+  useChatEffects();
   return null;
 }

@@ -1,9 +1,9 @@
-import { getMessageText, type Message } from "@inkfern/formats";
+import { createMessageDraft, getMessageText, type Message, type Role } from "@inkfern/formats";
 import type { CompletionLimits } from "../completion";
-import type { VariableState } from "../macros";
-import type { ChatContext, PromptInput } from "../prompt";
+import { createMacroContext, type VariableState } from "../macros";
+import { prepareStoredText, type ChatContext, type PromptInput } from "../prompt";
 import type { RegexGuard } from "../regex";
-import { getMessageKey, type Library } from "../storage";
+import { createId, getMessageKey, type Library } from "../storage";
 import { estimateMessageTokenCount, resolveTokenLimits } from "../tokens";
 import type { BaseChatSetup, ChatSetup } from "./chatSetup";
 
@@ -78,6 +78,28 @@ export async function loadChatContext(
     modelName: model?.name,
     modelLimits
   };
+}
+
+/** The next message of `context`, not stored yet. */
+export function createNextMessage(context: ChatContext, role: Role, text: string): Message {
+  const { userName, characterName } = createMacroContext(context);
+  const name = { user: userName, assistant: characterName, system: "" }[role];
+  return {
+    ...createMessageDraft(text, { chatId: context.chat.id, index: context.chatLength, role, name }),
+    id: createId(),
+    createdAt: context.now,
+    updatedAt: context.now
+  };
+}
+
+/** Adds `text` to `context` as the newest user message, after input scripts and macros. */
+export async function addUserMessage(
+  context: LoadedChatContext,
+  text: string
+): Promise<LoadedChatContext> {
+  const { text: storedText, ...variableState } = await prepareStoredText(text, "user", context);
+  const messages = [...context.messages, createNextMessage(context, "user", storedText)];
+  return { ...context, ...variableState, messages, chatLength: context.chatLength + 1 };
 }
 
 type ChatStateSnapshot = VariableState & Partial<Pick<PromptInput, "loreTimers">>;

@@ -1,5 +1,12 @@
+export { branchChat } from "./branchChat";
 export { createChatContext } from "./chatContext";
+export { ChatEngine } from "./chatEngine";
+export type { ChatSession } from "./chatSession";
 export { resolveBaseSetup, resolveChatSetup } from "./chatSetup";
 export type { BaseChatSetup, ChatSetup } from "./chatSetup";
+export type { ChatNotice, ChatProblem } from "./chatTypes";
+export { deleteMessage, editMessage, selectSwipe } from "./messageActions";
+export { MessageWindow, type MessageRange } from "./messageWindow";
 export { previewPrompt } from "./previewPrompt";
+export { isReplyInProgress } from "./replyRecorder";
 export { startChat } from "./startChat";

@@ -49,8 +49,8 @@ export class MessageRepository {
   }
 
   /** Stores `draft` at the index after the chat's last message. */
-  async append(draft: Omit<Draft<Message>, "index">): Promise<Message> {
-    const message = createEntity<Message>({ ...draft, index: 0 }, this.getTime());
+  async append(draft: Omit<Draft<Message>, "index">, identity?: Identity): Promise<Message> {
+    const message = createEntity<Message>({ ...draft, index: 0 }, this.getTime(), identity);
     await this.database.write(async () => {
       message.index = ((await this.getLast(draft.chatId))?.index ?? -1) + 1;
       return [{ key: getMessageKey(message), value: message }];

@@ -15,6 +15,8 @@ interface TextEditorProps {
   title: string;
   value: string;
   placeholder?: string;
+  /** Shown below the text, because a toast would be behind the editor. */
+  error?: string;
   /** Called on every keystroke, so closing the editor loses nothing. */
   onChange: (value: string) => void;
   onClose: () => void;
@@ -24,7 +26,7 @@ interface TextEditorProps {
 
 /** A full-screen editor for long text, open while it is mounted. */
 export function TextEditor(props: TextEditorProps): ReactElement {
-  const { title, value, placeholder, onChange, onClose, children } = props;
+  const { title, value, placeholder, error, onChange, onClose, children } = props;
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -59,6 +61,11 @@ export function TextEditor(props: TextEditorProps): ReactElement {
                 onChangeText={onChange}
                 style={tw`flex-1 rounded-group bg-surface p-4`}
               />
+              {error !== undefined && (
+                <Text role="alert" variant="caption" color="danger" style={tw`px-1`}>
+                  {error}
+                </Text>
+              )}
               <Text variant="caption" color="textMuted" style={tw`px-1 text-right`}>
                 {t("tokens", { count: estimateTokenCount(value) })}
               </Text>

@@ -15,6 +15,7 @@ export interface MenuAction {
 }
 
 interface MenuSheetProps extends SheetProps {
+  subtitle?: string;
   /** A `false` item is left out. */
   actions: readonly (MenuAction | false)[];
 }
