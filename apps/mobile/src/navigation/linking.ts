@@ -20,6 +20,7 @@ export const LINKING: LinkingOptions<StackRoutes> = {
       Persona: "persona/:personaId?",
       Lorebooks: "lorebooks",
       Lorebook: "lorebook/:lorebookId",
+      LorebookSettings: "lorebook-settings/:lorebookId?",
       LoreEntry: { path: "lorebook/:lorebookId/entry/:uid?", parse: { uid: Number } },
       Presets: "presets",
       Preset: "preset/:presetId?",

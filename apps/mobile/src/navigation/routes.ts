@@ -19,6 +19,7 @@ export type StackRoutes = {
   Persona: { personaId?: string } | undefined;
   Lorebooks: undefined;
   Lorebook: { lorebookId: string };
+  LorebookSettings: { lorebookId?: string } | undefined;
   LoreEntry: { lorebookId: string; uid?: number };
   Presets: undefined;
   Preset: { presetId?: string } | undefined;

@@ -3,7 +3,7 @@ import type { MacroContext } from "../macros";
 import type { RegexGuard } from "./regexGuard";
 import { compileScript, getScriptOwner, replaceMatches } from "./runScript";
 
-const SCOPE_RANKS = { global: 0, preset: 1, character: 2 };
+export const SCOPE_RANKS = { global: 0, preset: 1, character: 2 };
 
 /** The built-in preset has no `id` and therefore no scripts. */
 type ScopeOwner = { id?: string; allowsScopedScripts: boolean };

@@ -1,4 +1,4 @@
-export { applyRegexScripts, selectRegexScripts } from "./applyRegexScripts";
+export { applyRegexScripts, SCOPE_RANKS, selectRegexScripts } from "./applyRegexScripts";
 export { compileKeyPattern, compileScriptPattern } from "./compilePattern";
 export type { Pattern } from "./compilePattern";
 export { RegexGuard } from "./regexGuard";

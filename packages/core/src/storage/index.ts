@@ -12,6 +12,7 @@ export type {
   LorebookListItem,
   PresetListItem
 } from "./listItems";
+export { toPresetListItem } from "./listItems";
 export * from "./liveList";
 export { toPreferences, type Preferences } from "./preferenceRepository";
 export type { Repository } from "./repository";

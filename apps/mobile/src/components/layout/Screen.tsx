@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -62,12 +62,16 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
   );
 }
 
+type ScreenScrollViewProps = ContainerProps &
+  Pick<ComponentProps<typeof KeyboardAwareScrollView>, "ref">;
+
 /** A scrolling column of groups and fields that keeps the focused input above the keyboard. */
-export function ScreenScrollView({ children }: ContainerProps): ReactElement {
+export function ScreenScrollView({ children, ref }: ScreenScrollViewProps): ReactElement {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={48}
       keyboardShouldPersistTaps="handled"
       style={tw`flex-1`}

@@ -40,7 +40,7 @@ export function PersonaSheet({ value, onChange, ...sheetProps }: PersonaSheetPro
       selectedValues={[personas.some(({ id }) => id === value) ? value : null]}
       onPick={onChange}
       emptyMessage={t("empty.message")}
-      manageLabel={t(isEmpty ? "create" : "sheet.manage")}
+      manageLabel={t(isEmpty ? "list.create" : "sheet.manage")}
       onManage={() => (isEmpty ? navigation.navigate("Persona") : navigation.navigate("Personas"))}
     />
   );

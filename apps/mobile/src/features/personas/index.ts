@@ -1,4 +1,7 @@
 import type { ScreenMap } from "../../navigation/routes";
+import { PersonaListScreen } from "./PersonaListScreen";
+import { PersonaScreen } from "./PersonaScreen";
 
-export const personaScreens: ScreenMap = {};
 export { PersonaSheet } from "./PersonaSheet";
+
+export const personaScreens: ScreenMap = { Personas: PersonaListScreen, Persona: PersonaScreen };

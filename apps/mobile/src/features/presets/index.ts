@@ -1,4 +1,7 @@
 import type { ScreenMap } from "../../navigation/routes";
+import { PresetListScreen } from "./PresetListScreen";
+import { PresetScreen } from "./PresetScreen";
 
-export const presetScreens: ScreenMap = {};
 export { PresetSheet } from "./PresetSheet";
+
+export const presetScreens: ScreenMap = { Presets: PresetListScreen, Preset: PresetScreen };

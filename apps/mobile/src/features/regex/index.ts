@@ -1,4 +1,11 @@
 import type { ScreenMap } from "../../navigation/routes";
+import { RegexScriptListScreen } from "./RegexScriptListScreen";
+import { RegexScriptScreen } from "./RegexScriptScreen";
 
-export const regexScreens: ScreenMap = {};
 export { getRegexGuard, loadRegexGuard, useRegexEffects, useRegexGuard } from "./regexGuard";
+export { SuspensionBanner } from "./SuspensionBanner";
+
+export const regexScreens: ScreenMap = {
+  RegexScripts: RegexScriptListScreen,
+  RegexScript: RegexScriptScreen
+};

@@ -1,10 +1,11 @@
 export const lorebooks = {
-  title: "Lorebooks",
-  create: "New lorebook",
-  import: "Import World Info",
-  search: "Search lorebooks",
-  listHint:
-    "A lorebook that’s switched on applies to every chat. Link the others from a character or a chat’s settings.",
+  list: {
+    title: "Lorebooks",
+    create: "New lorebook",
+    import: "Import World Info",
+    search: "Search lorebooks",
+    hint: "A lorebook that’s switched on applies to every chat. Link the others from a character or a chat’s settings."
+  },
   empty: {
     title: "Give your world a memory",
     message: "A lorebook tells the model about places, people and history just when they come up."
@@ -22,10 +23,10 @@ export const lorebooks = {
   },
   settings: {
     title: "Lorebook settings",
-    createAction: "Create",
     namePlaceholder: "The Northern Reaches",
     isGlobal: "On in every chat",
     isGlobalHint: "Otherwise only where you link it",
+    advancedHint: "How far it looks and how much it adds",
     scanDepth: "Messages to scan",
     scanDepthHint: "How far back keys are looked for",
     scanDepthPlaceholder: "All",
@@ -43,7 +44,7 @@ export const lorebooks = {
     untitled: "Untitled entry",
     constant: "Always",
     paused: "Key paused",
-    noKeys: "No keys, so it never comes up",
+    noKeys: "No keys",
     enabledSwitch: "{{name}} is on",
     deleteMessage: "The lorebook’s other entries stay."
   },

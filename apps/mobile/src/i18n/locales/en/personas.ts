@@ -1,9 +1,11 @@
 export const personas = {
-  title: "Personas",
-  create: "New persona",
-  import: "Import personas",
-  search: "Search personas",
-  listHint: "You play as your default persona unless a chat picks another.",
+  list: {
+    title: "Personas",
+    create: "New persona",
+    import: "Import personas",
+    search: "Search personas",
+    hint: "You play as your default persona unless a chat picks another."
+  },
   empty: {
     title: "Who are you in the story?",
     message: "A persona gives characters your name and tells them who they’re talking to."

@@ -1,9 +1,11 @@
 export const quickReplies = {
-  title: "Quick replies",
-  create: "New set",
-  import: "Import a set",
-  search: "Search sets",
-  listHint: "Sets that are switched on appear above the message box in every chat.",
+  list: {
+    title: "Quick replies",
+    create: "New set",
+    import: "Import a set",
+    search: "Search sets",
+    hint: "Sets that are switched on appear above the message box in every chat."
+  },
   empty: {
     title: "Say it in one tap",
     message: "Keep the lines and instructions you use most as buttons above the message box."
@@ -26,14 +28,14 @@ export const quickReplies = {
     placeBeforeInput: "Put the reply first"
   },
   item: {
-    newTitle: "New reply",
-    title: "Edit reply",
+    title: "Quick reply",
     label: "Label",
     labelPlaceholder: "Look around",
     message: "Text",
     messagePlaceholder: "*I take a slow look around.*",
     untitled: "Empty reply",
     hidden: "Hidden",
+    deleteMessage: "It’s removed when you save the set.",
     hide: "Hide from the bar",
     unsupported: "Won’t run: Inkfern doesn’t support {{command}}."
   }

@@ -1,9 +1,11 @@
 export const regex = {
-  title: "Regex scripts",
-  create: "New script",
-  import: "Import scripts",
-  search: "Search scripts",
-  listHint: "Scripts run from top to bottom, each on the result of the one before.",
+  list: {
+    title: "Regex scripts",
+    create: "New script",
+    import: "Import scripts",
+    search: "Search scripts",
+    hint: "Scripts run from top to bottom, each on the result of the one before."
+  },
   empty: {
     title: "Tidy messages automatically",
     message: "A script finds text in your messages or in replies, then replaces or hides it."
@@ -15,19 +17,21 @@ export const regex = {
     character: "Character · {{name}}",
     preset: "Preset · {{name}}",
     deletedOwner: "deleted",
-    allow: "Allow scripts from {{name}}",
+    allow: { character: "Allow this character’s scripts", preset: "Allow this preset’s scripts" },
     allowed: "They run in its chats",
     blocked: "None of them run until you allow it"
   },
   problems: {
     invalid: "Invalid",
     suspended: "Paused",
-    invalidMessage: "This pattern doesn’t work. {{message}}",
+    invalidMessage: "This pattern doesn’t work: {{cause}}",
     suspendedTitle: "Paused on this device",
     unsafePattern: "This pattern could freeze the app on some messages, so it doesn’t run.",
     timeout: "This pattern took too long on a message, so it no longer runs.",
     runningAtTermination: "The app closed while this pattern was running, so it no longer runs.",
     allow: "Allow",
+    suspendedKeyTitle: "Paused key: {{source}}",
+    allowConfirm: "Allow anyway",
     allowTitle: "Allow this pattern?",
     allowMessage: "If it freezes the app, close and reopen Inkfern and it’s paused again."
   },
@@ -85,9 +89,11 @@ export const regex = {
     input: "Try it",
     placeholder: "Type or paste a message",
     sample: "She nods. [note: raise the stakes] “We leave at dawn.”",
-    result_zero: "Result · No matches",
-    result_one: "Result · {{count, number}} match",
-    result_other: "Result · {{count, number}} matches",
+    matchCount_zero: "Result · No matches",
+    matchCount_one: "Result · {{count, number}} match",
+    matchCount_other: "Result · {{count, number}} matches",
+    result: "Result",
+    notRunning: "Appears once the pattern can run",
     emptyResult: "Nothing is left"
   }
 } as const;

@@ -1,0 +1,22 @@
+import type { Draft, Persona } from "@inkfern/formats";
+import { deleteAvatarIfUnused, type Library } from "../storage";
+
+/** The first persona becomes the default. */
+export async function createPersona(library: Library, draft: Draft<Persona>): Promise<Persona> {
+  const isFirst = (await library.personas.list.getAll()).length === 0;
+  const persona = await library.personas.create(draft);
+  if (isFirst) await library.preferences.set("defaultPersonaId", persona.id);
+  return persona;
+}
+
+/** A new name also replaces the name in prompts. A replaced avatar is deleted unless shared. */
+export async function updatePersona(
+  library: Library,
+  personaId: string,
+  changes: Partial<Draft<Persona>>
+): Promise<void> {
+  const previous = await library.personas.get(personaId);
+  const isRenamed = changes.name !== undefined;
+  await library.personas.update(personaId, isRenamed ? { ...changes, promptName: null } : changes);
+  if (changes.avatarId !== undefined) await deleteAvatarIfUnused(library, previous?.avatarId);
+}
