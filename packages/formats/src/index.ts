@@ -2,7 +2,14 @@ export * from "./entities";
 
 export type * from "./library/items";
 export { checkFileSize, MAX_CHAT_BYTES, MAX_FILE_BYTES } from "./library/limits";
-export { createUniqueName, getExportName, toSafeFileName, withUniqueName } from "./library/names";
+export {
+  createUniqueName,
+  getExportName,
+  getFileStem,
+  NameSet,
+  toSafeFileName,
+  withUniqueName
+} from "./library/names";
 export { parseLibraryFile, type LibraryFile } from "./library/parseLibraryFile";
 export {
   FormatError,

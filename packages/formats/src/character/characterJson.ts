@@ -1,4 +1,5 @@
 import type { Character, Draft, Lorebook, RegexScript } from "../entities";
+import { text } from "../fields/codecs";
 import { getRemainder, readFields, writeFields } from "../fields/fieldTable";
 import { formatJsonFile, getPath, setPath, toObject, type JsonObject } from "../fields/json";
 import type { CharacterItem } from "../library/items";
@@ -18,6 +19,7 @@ export interface CharacterExport {
 
 const BOOK_PATH = ["data", "character_book"];
 const ROOT_BOOK_PATH = ["character_book"];
+const WORLD_PATH = ["data", "extensions", "world"];
 const SCRIPTS_PATH = ["data", "extensions", "regex_scripts"];
 const V2_HEADER = { spec: "chara_card_v2", spec_version: "2.0" };
 const V3_HEADER = { spec: "chara_card_v3", spec_version: "3.0" };
@@ -47,7 +49,16 @@ export function readCharacter(source: JsonObject, fileStem: string): CharacterIt
   const lorebook = readEmbeddedLorebook(book, `${character.name}'s Lorebook`, warnings);
   if (lorebook) setPath(remainder, bookPath, undefined);
   const scripts = extractScripts(remainder, SCRIPTS_PATH, character.name, warnings);
-  return { kind: "character", character, lorebook, scripts, hasAvatar: false, warnings };
+  const lorebookName = text.decode(getPath(source, WORLD_PATH)) || null;
+  return {
+    kind: "character",
+    character,
+    lorebook,
+    lorebookName,
+    scripts,
+    hasAvatar: false,
+    warnings
+  };
 }
 
 export function convertToV3(card: JsonObject): JsonObject {

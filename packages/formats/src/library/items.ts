@@ -21,6 +21,8 @@ export interface CharacterItem extends Item<"character"> {
   character: Draft<Character>;
   /** The embedded lorebook. The caller stores it and adds its id to `lorebookIds`. */
   lorebook: Draft<Lorebook> | null;
+  /** The name of the World Info file that the card was linked to. */
+  lorebookName: string | null;
   /** The embedded scripts. The caller sets their `scope` to the stored character. */
   scripts: Draft<RegexScript>[];
   /** Whether the file's bytes are the character's avatar. */

@@ -51,11 +51,33 @@ export function normalizeName<T extends NamedEntity>(
   return assignName(entity, truncateText(name, MAX_NAME_LENGTH));
 }
 
+/** Names compared without case. Keep one across many calls, so that each takes constant time. */
+export class NameSet {
+  private readonly keys: Set<string>;
+
+  constructor(names: Iterable<string> = []) {
+    this.keys = new Set(Array.from(names, name => name.toLowerCase()));
+  }
+
+  has(name: string): boolean {
+    return this.keys.has(name.toLowerCase());
+  }
+
+  /** Adds `name`, suffixed as by `createUniqueName` when it is taken, and returns what it added. */
+  addUnique(name: string): string {
+    const uniqueName = createUniqueName(name, this);
+    this.keys.add(uniqueName.toLowerCase());
+    return uniqueName;
+  }
+}
+
+type ExistingNames = Iterable<string> | NameSet;
+
 /** Appends " (2)", " (3)", ... until the name differs from `existingNames`, ignoring case. */
-export function createUniqueName(name: string, existingNames: Iterable<string>): string {
-  const usedNames = new Set(Array.from(existingNames, existing => existing.toLowerCase()));
+export function createUniqueName(name: string, existingNames: ExistingNames): string {
+  const usedNames = existingNames instanceof NameSet ? existingNames : new NameSet(existingNames);
   let candidate = truncateText(name, MAX_NAME_LENGTH);
-  for (let number = 2; usedNames.has(candidate.toLowerCase()); number++) {
+  for (let number = 2; usedNames.has(candidate); number++) {
     const suffix = ` (${number})`;
     candidate = truncateText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
   }
@@ -63,10 +85,7 @@ export function createUniqueName(name: string, existingNames: Iterable<string>):
 }
 
 /** Makes an imported entity's name unique. Prompts and exports keep the original name. */
-export function withUniqueName<T extends NamedEntity>(
-  entity: T,
-  existingNames: Iterable<string>
-): T {
+export function withUniqueName<T extends NamedEntity>(entity: T, existingNames: ExistingNames): T {
   return assignName(entity, createUniqueName(entity.name, existingNames));
 }
 

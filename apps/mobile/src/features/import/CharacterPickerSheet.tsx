@@ -1,0 +1,46 @@
+import type { ImportPlan } from "@inkfern/core/importing";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Avatar, type SheetProps } from "../../components";
+import { PickerSheet, sortByName } from "../../components/library";
+
+type PickableCharacter = ImportPlan["characters"][number];
+
+interface CharacterPickerSheetProps extends SheetProps {
+  subtitle: string | undefined;
+  characters: readonly PickableCharacter[];
+  selectedId?: string | null;
+  onPick: (character: PickableCharacter) => void;
+  /** The button below the list; it also closes the sheet. */
+  actionLabel: string;
+  onAction?: () => void;
+}
+
+export function CharacterPickerSheet(props: CharacterPickerSheetProps): ReactElement {
+  const { characters, selectedId, onPick, actionLabel, onAction, ...sheetProps } = props;
+  const { t } = useTranslation("importing");
+  const choices = useMemo(
+    () =>
+      sortByName(characters).map(({ id, name, avatarId }) => ({
+        value: id,
+        title: name,
+        leading: <Avatar name={name} avatarId={avatarId} size={36} />
+      })),
+    [characters]
+  );
+  return (
+    <PickerSheet
+      {...sheetProps}
+      role="radio"
+      choices={choices}
+      selectedValues={selectedId ? [selectedId] : []}
+      emptyMessage={t("chat.noCharacters")}
+      onPick={pickedId => characters.filter(({ id }) => id === pickedId).forEach(onPick)}
+      manageLabel={actionLabel}
+      onManage={() => {
+        sheetProps.onClose();
+        onAction?.();
+      }}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  checkFileSize,
+  createChatParser,
+  parseLibraryFile,
+  startsLikeChat,
+  type ChatParser,
+  type ImportedMessage,
+  type LibraryItem,
+  type ParseResult
+} from "@inkfern/formats";
+import { strFromU8 } from "fflate";
+import { CHUNK_LENGTH, collectBytes, joinBytes, type ImportSource } from "./importSource";
+import { ImportProblemError } from "./problems";
+
+const HEAD_LENGTH = 64 * 1024;
+
+export interface ParseOptions {
+  /** Awaited after each chunk, with the fraction of the file that has been read. */
+  finishStep: (fraction: number) => Promise<void>;
+  /** Receives all of a chat's messages, in order and in batches. */
+  visitMessages?: (messages: ImportedMessage[]) => Promise<void>;
+}
+
+export interface ParsedSource {
+  item: LibraryItem;
+  /** Empty for a chat that was read in chunks. */
+  bytes: Uint8Array;
+}
+
+function assertSizeWithinLimit(source: ImportSource): void {
+  const sizeError = checkFileSize(source);
+  if (sizeError) throw new ImportProblemError(sizeError);
+}
+
+export async function readSourceBytes(source: ImportSource): Promise<Uint8Array> {
+  assertSizeWithinLimit(source);
+  return collectBytes(source.readChunks());
+}
+
+function isLongChat(source: ImportSource, firstChunk: Uint8Array): boolean {
+  if (source.size <= CHUNK_LENGTH) return false;
+  return startsLikeChat(strFromU8(firstChunk.subarray(0, HEAD_LENGTH), true));
+}
+
+/** Parses one file of any kind. A long chat is never in memory as a whole. */
+export async function parseSource(
+  source: ImportSource,
+  { finishStep, visitMessages }: ParseOptions
+): Promise<ParsedSource> {
+  assertSizeWithinLimit(source);
+  const chunks: Uint8Array[] = [];
+  let chatParser: ChatParser | undefined;
+  let readLength = 0;
+  for await (const chunk of source.readChunks()) {
+    if (readLength === 0 && isLongChat(source, chunk)) chatParser = createChatParser(source.name);
+    if (chatParser) {
+      const messages = chatParser.push(chunk);
+      await visitMessages?.(messages);
+    } else {
+      chunks.push(chunk);
+    }
+    readLength += chunk.length;
+    await finishStep(readLength / source.size);
+  }
+
+  const bytes = joinBytes(chunks);
+  const result: ParseResult =
+    chatParser?.finish() ?? parseLibraryFile({ name: source.name, bytes });
+  if (!result.ok) throw new ImportProblemError(result.error);
+  if (result.item.kind === "chat") await visitMessages?.(result.item.messages);
+  return { item: result.item, bytes };
+}
