@@ -113,7 +113,10 @@ export const buildChat: ItemBuilder = async (context, id) => {
     }
   }
   const lorebookName = paths.getStem(chat.lorebookIds[0] ?? null);
-  return createItem(entry, iterateChatText(context, id, { ...content, lorebookName }, countMessages));
+  return createItem(
+    entry,
+    iterateChatText(context, id, { ...content, lorebookName }, countMessages)
+  );
 };
 
 /** The scripts that no exported card or preset embeds. One whose owner is missing is disabled. */
@@ -155,6 +158,10 @@ export async function buildPersonas({
       if (name && content) yield { name, content };
     }
   }
-  const entry = { kind: "persona", path: ARCHIVE_LAYOUT.personas, personas: personaEntries } as const;
+  const entry = {
+    kind: "persona",
+    path: ARCHIVE_LAYOUT.personas,
+    personas: personaEntries
+  } as const;
   return { entry, files: iterateFiles() };
 }

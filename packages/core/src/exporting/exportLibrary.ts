@@ -108,7 +108,8 @@ async function describeOmittedRecords(library: Library, keys: string[]): Promise
   const items = (await Promise.all(lists.map(list => list.getAll()))).flat();
   const chats = await library.chats.list.getAll();
   const names = new Map(items.map(({ id, name }) => [id, name]));
-  for (const { id, title, characterId } of chats) names.set(id, title || (names.get(characterId) ?? ""));
+  for (const { id, title, characterId } of chats)
+    names.set(id, title || (names.get(characterId) ?? ""));
   return keys.map(key => {
     const [kind, id = ""] = key.slice(RECORD_PREFIX.length).split("/");
     return { kind: kind as RecordKind, name: names.get(id) || undefined };

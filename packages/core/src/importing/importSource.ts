@@ -17,7 +17,7 @@ export async function* iterateRange(
   length: number
 ): AsyncIterable<Uint8Array> {
   const end = offset + length;
-  for (let position = offset; position < end; ) {
+  for (let position = offset; position < end;) {
     const chunk = await file.readRange(position, Math.min(CHUNK_LENGTH, end - position));
     if (chunk.length === 0) throw new Error(`"${file.name}" ends at ${position}, before ${end}`);
     position += chunk.length;

@@ -22,10 +22,9 @@ export async function readLibraryNames(library: Library): Promise<LibraryNames> 
 }
 
 export function createNameSets(names: LibraryNames): Record<NamedKind, NameSet> {
-  const entries = Object.entries<readonly { name: string }[]>({ ...names }).map(([kind, entities]) => [
-    kind,
-    new NameSet(entities.map(({ name }) => name))
-  ]);
+  const entries = Object.entries<readonly { name: string }[]>({ ...names }).map(
+    ([kind, entities]) => [kind, new NameSet(entities.map(({ name }) => name))]
+  );
   return Object.fromEntries(entries) as Record<NamedKind, NameSet>;
 }
 

@@ -29,7 +29,9 @@ const ITEM_PATH = `(${ITEM_DIRECTORIES}|${chats}/[^/]+|${OPTIONAL_DIRECTORIES})/
 const ROOT_PATTERN = new RegExp(`^(.*?/)??${ITEM_PATH}$`);
 const LAYOUT_PATTERN = new RegExp(`^(${ITEM_PATH}|${ARCHIVE_LAYOUT.personas})$`);
 const OPTIONAL_PATTERN = new RegExp(`^(${OPTIONAL_DIRECTORIES})/`);
-const SUPPORT_PATTERN = new RegExp(`^(${MANIFEST_PATH}$|${SETTINGS_PATH}$|${ARCHIVE_LAYOUT.personaAvatars}/)`);
+const SUPPORT_PATTERN = new RegExp(
+  `^(${MANIFEST_PATH}$|${SETTINGS_PATH}$|${ARCHIVE_LAYOUT.personaAvatars}/)`
+);
 const CHAT_PATTERN = new RegExp(`^${chats}/([^/]+)/`);
 
 /** The parts of SillyTavern's settings.json that hold library items. The rest is never kept. */

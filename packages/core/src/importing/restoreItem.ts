@@ -2,7 +2,10 @@ import { getPersonaAvatarFileName, type Draft, type LibraryItem } from "@inkfern
 import type { RegexScript } from "@inkfern/formats";
 import type { ManifestEntry, ScriptFields } from "../exporting/manifest";
 
-function restoreScripts(scripts: Draft<RegexScript>[], fields: ScriptFields[]): Draft<RegexScript>[] {
+function restoreScripts(
+  scripts: Draft<RegexScript>[],
+  fields: ScriptFields[]
+): Draft<RegexScript>[] {
   return scripts.map((script, index) => ({ ...script, ...fields[index] }));
 }
 

@@ -45,9 +45,13 @@ async function savePlannedItem(
 }
 
 /** Fills in the choices that the account has not made. No existing choice is replaced. */
-async function restorePreferences({ library, links }: SaveContext, root: ArchiveRoot): Promise<void> {
+async function restorePreferences(
+  { library, links }: SaveContext,
+  root: ArchiveRoot
+): Promise<void> {
   if (!root.preferences) return;
-  const { defaultPersonaPath, activePresetPath, defaultModelRef, globalVariables } = root.preferences;
+  const { defaultPersonaPath, activePresetPath, defaultModelRef, globalVariables } =
+    root.preferences;
   const current = await library.preferences.getAll();
   const personaId = links.findByPath(root, defaultPersonaPath);
   if (personaId && !(await library.personas.get(current.defaultPersonaId ?? ""))) {

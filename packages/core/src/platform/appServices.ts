@@ -6,7 +6,7 @@ import type { KeyValueStore } from "./keyValueStore";
 /** Everything that differs between hosts. Each entry point builds one and passes it to `App`. */
 export interface AppServices {
   apiBaseUrl: string;
-  /** `namespace` is "device" or a UUID. One namespace always gives the same data. */
+  /** `namespace` is a UUID or a lowercase word. One namespace always gives the same data. */
   openKeyValueStore(namespace: string): KeyValueStore;
   openFileStore(namespace: string): FileStore;
   secretStore: SecretStore;
