@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../components";
 import { useChatEffects } from "../features/chat";
+import { useFileDropEffects } from "../features/import";
 import { useModelCatalogEffects } from "../features/models";
 import { useRegexEffects } from "../features/regex";
 import { useWalletEffects } from "../features/wallet";
@@ -26,5 +27,6 @@ export function AccountEffects(): null {
   useWalletEffects();
   useModelCatalogEffects();
   useChatEffects();
+  useFileDropEffects();
   return null;
 }

@@ -18,6 +18,8 @@ interface RowProps {
   subtitle?: string;
   subtitleColor?: ColorRole;
   subtitleLineCount?: number;
+  /** Shown in full below the subtitle. */
+  warning?: string;
   icon?: IconComponent;
   tone?: Tone;
   /** Replaces the icon tile, for example with an avatar. */
@@ -45,6 +47,7 @@ export function SettingsItem({
   subtitle,
   subtitleColor = "textMuted",
   subtitleLineCount = 3,
+  warning,
   icon,
   tone,
   leading = icon && <IconTile icon={icon} tone={tone} />,
@@ -70,6 +73,11 @@ export function SettingsItem({
         {Boolean(subtitle) && (
           <Text variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
+          </Text>
+        )}
+        {Boolean(warning) && (
+          <Text variant="caption" color="warning">
+            {warning}
           </Text>
         )}
       </View>

@@ -4,7 +4,15 @@ import Archive from "lucide-react-native/icons/archive";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, ProgressBar, SettingsItem, Sheet, showToast, Text } from "../../components";
+import {
+  Banner,
+  Button,
+  ProgressBar,
+  SettingsItem,
+  Sheet,
+  showToast,
+  Text
+} from "../../components";
 import { useSheetTarget } from "../../components";
 import { useAccountScope } from "../../session";
 import { joinNames } from "./describeItem";

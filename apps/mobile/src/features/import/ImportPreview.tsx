@@ -1,5 +1,10 @@
 import { chooseChatCharacter, planImport, suggestNewCharacter } from "@inkfern/core/importing";
-import type { ChatCharacter, ImportFailure, ImportScan, PlannedItem } from "@inkfern/core/importing";
+import type {
+  ChatCharacter,
+  ImportFailure,
+  ImportScan,
+  PlannedItem
+} from "@inkfern/core/importing";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -42,7 +47,10 @@ export function ImportPreview({ scan, libraryNames, choices }: PreviewPhase): Re
   const setChoices = useImportStore(state => state.setChoices);
   const savePlan = useImportStore(state => state.savePlan);
   const chatSheet = useSheetTarget<PlannedItem>();
-  const plan = useMemo(() => planImport(scan, libraryNames, choices), [scan, libraryNames, choices]);
+  const plan = useMemo(
+    () => planImport(scan, libraryNames, choices),
+    [scan, libraryNames, choices]
+  );
 
   const sections = useMemo((): ListSection<PlannedItem | ImportFailure>[] => {
     const isCharacter = (item: PlannedItem): boolean => item.candidate.details.kind === "character";
@@ -109,7 +117,7 @@ export function ImportPreview({ scan, libraryNames, choices }: PreviewPhase): Re
           />
         )}
       </ScreenFooter>
-      {chat && (
+      {chat && newCharacter && (
         <CharacterPickerSheet
           isOpen={chatSheet.isOpen}
           onClose={chatSheet.close}
@@ -118,7 +126,7 @@ export function ImportPreview({ scan, libraryNames, choices }: PreviewPhase): Re
           characters={plan.characters}
           selectedId={chat.character?.id}
           onPick={assignCharacter}
-          actionLabel={t("chat.create", { name: newCharacter?.name })}
+          actionLabel={t("chat.create", { name: newCharacter.name })}
           onAction={() => assignCharacter(newCharacter)}
         />
       )}

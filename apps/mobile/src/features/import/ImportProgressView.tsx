@@ -20,7 +20,11 @@ export function ImportProgressView({ status, onCancel }: ImportProgressViewProps
     ? t("progress.position", { number: progress.fileIndex + 1, total: progress.fileCount })
     : t("progress.opening");
   return (
-    <EmptyState icon={status === "scanning" ? FileSearch : LibraryBig} title={title} message={message}>
+    <EmptyState
+      icon={status === "scanning" ? FileSearch : LibraryBig}
+      title={title}
+      message={message}
+    >
       <ProgressBar label={title} fraction={progress?.fraction ?? 0} />
       <Text variant="caption" color="textMuted" numberOfLines={1} style={tw`min-h-5 text-center`}>
         {progress?.fileName}

@@ -29,7 +29,9 @@ function ResultActions({ result }: { result: ImportResult }): ReactElement {
   const [targetId, otherId] = hasChats ? chatIds : listAddedIds(result, "character");
   const soleTargetId = otherId === undefined ? targetId : undefined;
   const openChat = useAction(async (id: string) => {
-    const chatId = hasChats ? id : (await startChat(scope.library, id, await loadRegexGuard(scope))).id;
+    const chatId = hasChats
+      ? id
+      : (await startChat(scope.library, id, await loadRegexGuard(scope))).id;
     navigation.dispatch(StackActions.replace("Chat", { chatId }));
   });
   return (

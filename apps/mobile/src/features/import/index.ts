@@ -1,6 +1,8 @@
 import type { ScreenMap } from "../../navigation/routes";
+import { ImportScreen } from "./ImportScreen";
 
+export { ExportAllItem } from "./ExportAllItem";
 export { useExport } from "./useExport";
-export { useStartImport } from "./useStartImport";
+export { useFileDropEffects, useStartImport } from "./useStartImport";
 
-export const importScreens: ScreenMap = {};
+export const importScreens: ScreenMap = { Import: ImportScreen };
