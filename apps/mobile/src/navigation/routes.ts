@@ -7,7 +7,8 @@ export type TabRoutes = { Library: undefined; Chats: undefined };
 /** An editor without an id creates a new entity. */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Character: { characterId?: string } | undefined;
+  /** The `source` "ai" opens the unsaved draft of the generator. */
+  Character: { characterId?: string; source?: "ai" } | undefined;
   Generator: undefined;
   Import: undefined;
   /** `messageKey` opens the chat at that message instead of the newest one. */

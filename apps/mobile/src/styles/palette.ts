@@ -83,3 +83,9 @@ export function getPortraitGradient(name: string): Gradient {
   const hash = [...name].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) >>> 0, 7);
   return PORTRAIT_GRADIENTS[hash % PORTRAIT_GRADIENTS.length] ?? PORTRAIT_GRADIENTS[0];
 }
+
+export const ILLUSTRATION_COLORS = {
+  dusk: { sky: ["#2a1852", "#d9587f", "#f6b47e"], moon: "#ffd3a0", figure: "#24123f" },
+  sea: { sky: ["#06263a", "#177e8c", "#a9dcc9"], moon: "#d5f2e0", figure: "#052434" },
+  desert: { sky: ["#3d1208", "#cf5a1e", "#f8c777"], moon: "#ffe0a1", figure: "#341006" }
+};
