@@ -1,6 +1,8 @@
 import "react-native-get-random-values";
+import { createElement } from "react";
 import { TurboModuleRegistry, type TurboModule } from "react-native";
 import { configuredApiBaseUrl, createNativeServices, registerApp } from "../src/platform";
+import { SampleCharactersOffer } from "./samples";
 import { withStandIns } from "./standIns";
 
 const DEVELOPMENT_API_PORT = 5050;
@@ -16,4 +18,7 @@ function getDevelopmentApiBaseUrl(): string {
   return `http://${new URL(scriptURL).hostname || "localhost"}:${DEVELOPMENT_API_PORT}`;
 }
 
-registerApp(withStandIns(createNativeServices(configuredApiBaseUrl || getDevelopmentApiBaseUrl())));
+registerApp(
+  withStandIns(createNativeServices(configuredApiBaseUrl || getDevelopmentApiBaseUrl())),
+  createElement(SampleCharactersOffer)
+);

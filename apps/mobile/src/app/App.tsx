@@ -1,5 +1,5 @@
 import type { AppServices } from "@inkfern/core/platform";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -12,7 +12,13 @@ import { ThemeProvider } from "../styles/ThemeProvider";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { SessionGate } from "./SessionGate";
 
-export function App({ services }: { services: AppServices }): ReactElement {
+interface AppProps {
+  services: AppServices;
+  /** The entry point's own controls, shown above the screens while an account is signed in. */
+  overlay?: ReactNode;
+}
+
+export function App({ services, overlay }: AppProps): ReactElement {
   const [sessionStore] = useState(() => createSessionStore(services));
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -22,7 +28,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
             <SessionContext value={sessionStore}>
               <ThemeProvider>
                 <ErrorBoundary>
-                  <SessionGate />
+                  <SessionGate overlay={overlay} />
                 </ErrorBoundary>
                 <ToastHost />
               </ThemeProvider>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { ErrorState, Logo, Screen, Skeleton } from "../components";
@@ -11,7 +11,7 @@ import { useTheme } from "../styles/theme";
 import { AccountEffects } from "./AccountEffects";
 
 /** Shows the launch state until the stored session has loaded, so sign-in never flashes. */
-export function SessionGate(): ReactElement {
+export function SessionGate({ overlay }: { overlay: ReactNode }): ReactElement {
   const { tw } = useTheme();
   const sessionStore = useSessionStore();
   const { phase, restoreSession } = useStore(sessionStore);
@@ -48,6 +48,7 @@ export function SessionGate(): ReactElement {
           <ThemedNavigationContainer linking={LINKING}>
             <AccountNavigator />
             <AccountEffects />
+            {overlay}
           </ThemedNavigationContainer>
         </AccountScopeContext>
       );
