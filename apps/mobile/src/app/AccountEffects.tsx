@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { showToast } from "../components";
 import { useChatEffects } from "../features/chat";
 import { useFileDropEffects } from "../features/import";
+import { useMemoryEffects } from "../features/memory";
 import { useModelCatalogEffects } from "../features/models";
 import { useRegexEffects } from "../features/regex";
 import { useWalletEffects } from "../features/wallet";
@@ -22,6 +23,7 @@ function useUnreadableRecordNotice(): void {
 
 /** The background work that runs while an account is signed in, whichever screen shows. */
 export function AccountEffects(): null {
+  useMemoryEffects();
   useUnreadableRecordNotice();
   useRegexEffects();
   useWalletEffects();

@@ -1,4 +1,6 @@
 export * from "./useAction";
+export * from "./useAsyncValue";
+export * from "./useAutosave";
 export * from "./useDevice";
 export * from "./useLibraryData";
 export * from "./useUnsavedChangesGuard";

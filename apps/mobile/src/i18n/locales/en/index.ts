@@ -2,6 +2,7 @@ export { auth } from "./auth";
 export { character } from "./character";
 export { chat } from "./chat";
 export { chatList } from "./chatList";
+export { chatSettings } from "./chatSettings";
 export { common } from "./common";
 export { editing } from "./editing";
 export { generator } from "./generator";

@@ -1,0 +1,2 @@
+export { ChatSettingsSheet } from "./ChatSettingsSheet";
+export { PromptSheet } from "./prompt/PromptSheet";

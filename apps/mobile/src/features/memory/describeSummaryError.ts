@@ -1,0 +1,19 @@
+import { CompletionError } from "@inkfern/core/completion";
+import { SummaryError } from "@inkfern/core/memory";
+import { i18next } from "../../i18n";
+import { describeError } from "../../i18n/describeError";
+
+export function describeSummaryError(error: unknown): string {
+  if (error instanceof SummaryError) return i18next.t(`memory:errors.${error.code}`);
+  if (!(error instanceof CompletionError)) return describeError(error);
+  switch (error.code) {
+    case "unreachable":
+      return i18next.t("errors.unreachable");
+    case "rate_limited":
+      return i18next.t("errors.rateLimited");
+    case "insufficient_gems":
+      return i18next.t("memory:errors.insufficientGems");
+    default:
+      return i18next.t("memory:errors.failed");
+  }
+}

@@ -1,0 +1,2 @@
+export { getChatMemory, useMemoryEffects } from "./chatMemory";
+export { MemorySheet } from "./MemorySheet";
