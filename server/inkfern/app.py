@@ -22,6 +22,7 @@ from inkfern.openapi import configure_openapi
 from inkfern.rate_limits import register_rate_limits
 from inkfern.services import EXTENSION_NAME, Services
 from inkfern.sockets import register_sockets
+from inkfern.sync import routes as sync_routes
 from inkfern.wallet import routes as wallet_routes
 
 BLUEPRINTS = (
@@ -31,6 +32,7 @@ BLUEPRINTS = (
     commands.blueprint,
     completion_routes.blueprint,
     health.blueprint,
+    sync_routes.blueprint,
     wallet_routes.blueprint,
 )
 

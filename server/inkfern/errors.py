@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     INVALID_REQUEST = auto()
     INVALID_CODE = auto()
     INVALID_RECEIPT = auto()
+    INVALID_IMAGE = auto()
     CONTEXT_TOO_LARGE = auto()
     UNAUTHORIZED = auto()
     INSUFFICIENT_GEMS = auto()
@@ -29,6 +30,8 @@ class ErrorCode(StrEnum):
     DUPLICATE_REQUEST = auto()
     RECEIPT_ALREADY_USED = auto()
     CANCELLED = auto()
+    CLOUD_COPY_DELETED = auto()
+    QUOTA_EXCEEDED = auto()
     REQUEST_TOO_LARGE = auto()
     RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
@@ -41,6 +44,7 @@ STATUS_BY_CODE = {
     ErrorCode.INVALID_REQUEST: 400,
     ErrorCode.INVALID_CODE: 400,
     ErrorCode.INVALID_RECEIPT: 400,
+    ErrorCode.INVALID_IMAGE: 400,
     ErrorCode.CONTEXT_TOO_LARGE: 400,
     ErrorCode.UNAUTHORIZED: 401,
     ErrorCode.INSUFFICIENT_GEMS: 402,
@@ -51,6 +55,8 @@ STATUS_BY_CODE = {
     ErrorCode.DUPLICATE_REQUEST: 409,
     ErrorCode.RECEIPT_ALREADY_USED: 409,
     ErrorCode.CANCELLED: 409,
+    ErrorCode.CLOUD_COPY_DELETED: 409,
+    ErrorCode.QUOTA_EXCEEDED: 409,
     ErrorCode.REQUEST_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,

@@ -11,6 +11,7 @@ from inkfern.settings import Settings
 
 logger = logging.getLogger(__name__)
 
+SYNC_CHANGED = "sync_changed"
 WALLET_CHANGED = "wallet_changed"
 
 

@@ -10,6 +10,7 @@ from celery.schedules import crontab
 from inkfern.account.service import purge_expired_accounts
 from inkfern.auth.codes import delete_expired_codes
 from inkfern.services import Services
+from inkfern.sync.cleanup import purge_expired_tombstones, purge_orphaned_avatars
 from inkfern.wallet.charges import refund_stale_requests
 from inkfern.wallet.service import notify_daily_reset
 
@@ -19,6 +20,8 @@ SCHEDULE: dict[Job, timedelta | crontab] = {
     refund_stale_requests: timedelta(minutes=1),
     purge_expired_accounts: crontab(minute=10),
     delete_expired_codes: crontab(minute=20),
+    purge_expired_tombstones: crontab(hour=3, minute=30),
+    purge_orphaned_avatars: crontab(hour=3, minute=40),
     notify_daily_reset: crontab(hour=0, minute=0),
 }
 

@@ -26,6 +26,7 @@ class Settings(DatabaseSettings):
     web_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     max_request_bytes: int = Field(default=1024 * 1024, ge=1)
+    sync_quota_bytes: int = Field(default=2 * 1024**3, ge=1)
 
     smtp_host: str
     smtp_port: int = 587

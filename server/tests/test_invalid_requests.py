@@ -12,6 +12,7 @@ from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from dev.openapi import SPEC_PATH
 from tests.support.client import UserClient, build_completion, create_email, get_error
+from tests.support.sync import build_record
 
 SPEC = json.loads(SPEC_PATH.read_text())
 OPERATIONS = [(method, path) for path, methods in SPEC["paths"].items() for method in methods]
@@ -27,6 +28,8 @@ VALID_BODIES = {
         "messages": [{"name": "A", "text": "B"}],
     },
     "/generate/character": {"requestId": "", "modelId": "large", "idea": "A"},
+    "/sync/avatar": {"generation": 1, "id": "0" * 64, "content": "AAAA"},
+    "/sync/push": {"generation": 1, "since": 0, "records": [build_record("a")]},
 }
 
 

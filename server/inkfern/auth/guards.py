@@ -6,7 +6,7 @@ from typing import ParamSpec, TypeVar
 
 from flask import g, request
 
-from inkfern.account.models import User
+from inkfern.account.models import Plan, User
 from inkfern.auth.sessions import Identity, authenticate_token, create_unauthorized_error
 from inkfern.errors import ApiError, ErrorCode
 from inkfern.services import get_services
@@ -48,6 +48,17 @@ def require_active_account(view: Callable[P, R]) -> Callable[P, R]:
     @wraps(view)
     def run_view(*args: P.args, **kwargs: P.kwargs) -> R:
         check_account_active(get_current_user())
+        return view(*args, **kwargs)
+
+    return run_view
+
+
+def require_pro_plan(view: Callable[P, R]) -> Callable[P, R]:
+    @require_active_account
+    @wraps(view)
+    def run_view(*args: P.args, **kwargs: P.kwargs) -> R:
+        if get_current_user().get_plan(get_services().get_time()) is not Plan.PRO:
+            raise ApiError(ErrorCode.PRO_REQUIRED, "The account's plan is not Pro.")
         return view(*args, **kwargs)
 
     return run_view

@@ -1,0 +1,1 @@
+"""Cloud sync of opaque records and avatars."""
