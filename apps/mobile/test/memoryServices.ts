@@ -3,16 +3,7 @@ import type { AppServices, FileContent, OutgoingFile, PickedFile } from "@inkfer
 import { identityImageResizer, MemoryFileStore } from "@inkfern/core/test/memoryFileStore";
 import { MemoryKeyValueStore } from "@inkfern/core/test/memoryKeyValueStore";
 
-export function createPickedFile(name: string, content: string | Uint8Array): PickedFile {
-  const bytes = new Uint8Array(Buffer.from(content));
-  return {
-    name,
-    size: bytes.length,
-    readBytes: async () => bytes,
-    readRange: async (offset, length) => bytes.slice(offset, offset + length),
-    readText: async () => Buffer.from(bytes).toString()
-  };
-}
+export { createPickedFile } from "@inkfern/core/test/importHarness";
 
 async function readContent(content: FileContent) {
   if (typeof content === "string" || content instanceof Uint8Array) return Buffer.from(content);

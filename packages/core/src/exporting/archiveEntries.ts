@@ -51,7 +51,11 @@ export const buildPreset: ItemBuilder = async ({ library, paths }, id) => {
   const fields = FIELD_SCHEMAS.preset.parse(preset);
   const content = exportPreset(preset, scripts);
   const path = paths.assignPath(id, ARCHIVE_LAYOUT.presets, preset.name, "json");
-  return createItem({ kind: "preset", path, fields, scripts: pickScriptFields(scripts) }, content);
+  const hasBlocks = preset.blocks.length > 0;
+  return createItem(
+    { kind: "preset", path, fields, hasBlocks, scripts: pickScriptFields(scripts) },
+    content
+  );
 };
 
 export const buildQuickReplySet: ItemBuilder = async ({ library, paths }, id) => {

@@ -50,6 +50,8 @@ const entrySchema = z.discriminatedUnion("kind", [
     kind: z.literal("preset"),
     path,
     fields: z.object({ ...identity, allowsScopedScripts: z.boolean() }),
+    /** False for a preset that is only a template; its file lists SillyTavern's standard blocks. */
+    hasBlocks: z.boolean(),
     scripts: z.array(scriptFields)
   }),
   z.object({ kind: z.literal("regex"), path, scripts: z.array(scriptFields) }),

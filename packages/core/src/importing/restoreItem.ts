@@ -27,7 +27,8 @@ export function restoreItem(item: LibraryItem, entry: ManifestEntry | undefined)
   }
   if (item.kind === "preset" && entry?.kind === item.kind) {
     const scripts = restoreScripts(item.scripts, entry.scripts);
-    return { ...item, preset: { ...item.preset, ...entry.fields }, scripts };
+    const blocks = entry.hasBlocks ? item.preset.blocks : [];
+    return { ...item, preset: { ...item.preset, ...entry.fields, blocks }, scripts };
   }
   if (item.kind === "regex" && entry?.kind === item.kind) {
     return { ...item, scripts: restoreScripts(item.scripts, entry.scripts) };
