@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { ErrorState, Logo, Screen, Skeleton } from "../components";
 import { AccountNavigator } from "../navigation/AccountNavigator";
-import { LINKING } from "../navigation/linking";
+import { LINKING, ROOT_LINKING } from "../navigation/linking";
 import { SignedOutNavigator } from "../navigation/SignedOutNavigator";
 import { ThemedNavigationContainer } from "../navigation/ThemedNavigationContainer";
 import { AccountScopeContext, useSessionStore } from "../session/contexts";
@@ -36,12 +36,15 @@ export function SessionGate({ overlay }: { overlay: ReactNode }): ReactElement {
         </Screen>
       );
     case "signedOut":
-    case "deletionPending":
+    case "deletionPending": {
+      // A sign-in resumes at the current URL, unless the user ended the last session there.
+      const hasUserLeft = "end" in phase && phase.end && phase.end.reason !== "expired";
       return (
-        <ThemedNavigationContainer>
+        <ThemedNavigationContainer linking={hasUserLeft ? ROOT_LINKING : undefined}>
           <SignedOutNavigator />
         </ThemedNavigationContainer>
       );
+    }
     case "signedIn":
       return (
         <AccountScopeContext value={phase.scope}>

@@ -36,3 +36,11 @@ export const LINKING: LinkingOptions<StackRoutes> = {
     }
   }
 };
+
+/** Matches no URL of the account's screens, so the browser's address returns to the root. */
+export const ROOT_LINKING: LinkingOptions<StackRoutes> = {
+  enabled: LINKING.enabled,
+  prefixes: [],
+  getStateFromPath: () => undefined,
+  getPathFromState: () => "/"
+};

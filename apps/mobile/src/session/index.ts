@@ -8,3 +8,4 @@ export {
   type AccountScope
 } from "./contexts";
 export { createServerResource } from "./serverResource";
+export type { SessionEnd } from "./sessionStore";

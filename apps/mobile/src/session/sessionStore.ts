@@ -1,7 +1,13 @@
-import { createBackendClient, type Account, type BackendClient } from "@inkfern/core/api";
+import {
+  BackendError,
+  createBackendClient,
+  type Account,
+  type BackendClient
+} from "@inkfern/core/api";
 import type { AppServices } from "@inkfern/core/platform";
-import { migrateStore, openLibrary, resolveAccountNamespace } from "@inkfern/core/storage";
+import { openLibrary } from "@inkfern/core/storage";
 import { createStore, type StoreApi } from "zustand";
+import { openAccountStorage, type AccountStorage } from "./accountStorage";
 import type { AccountScope } from "./contexts";
 
 export const SESSION_SECRET_NAME = "session";
@@ -11,10 +17,15 @@ interface Session {
   account: Account;
 }
 
+/** Why the last session ended. */
+export type SessionEnd =
+  | { reason: "expired" | "signedOut" }
+  | { reason: "deleted"; account: Account; deviceData: "kept" | "erased" | "erasureFailed" };
+
 export type SessionPhase =
   | { status: "loading" }
   | { status: "failed"; error: unknown }
-  | { status: "signedOut"; hasExpired: boolean }
+  | { status: "signedOut"; end?: SessionEnd }
   | { status: "deletionPending"; account: Account }
   | { status: "signedIn"; account: Account; scope: AccountScope };
 
@@ -28,6 +39,8 @@ interface SessionState {
   restoreAccount: () => Promise<void>;
   /** Keeps the account's data on the device. */
   signOut: () => Promise<void>;
+  /** Starts the deletion's grace period and signs out. A refused request changes nothing. */
+  deleteAccount: (options: { shouldEraseDevice: boolean }) => Promise<void>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
@@ -35,13 +48,16 @@ export type SessionStore = StoreApi<SessionState>;
 export function createSessionStore(services: AppServices): SessionStore {
   let token: string | undefined;
   let scopeController = new AbortController();
+  let storage: AccountStorage | undefined;
+  // A deletion revokes the token, so other requests can be refused before its response arrives.
+  let isDeletionInFlight = false;
 
   return createStore<SessionState>()(setState => {
     const backend = createBackendClient({
       baseUrl: services.apiBaseUrl,
       getToken: () => token,
       onUnauthorized: () => {
-        if (token) void closeSession({ hasExpired: true });
+        if (token && !isDeletionInFlight) void closeSession({ reason: "expired" });
       }
     });
 
@@ -51,14 +67,9 @@ export function createSessionStore(services: AppServices): SessionStore {
       if (account.deletionRequestedAt) {
         return setState({ phase: { status: "deletionPending", account } });
       }
-      const deviceStore = services.openKeyValueStore("device");
-      await migrateStore(deviceStore);
-      const namespace = await resolveAccountNamespace(deviceStore, account);
-      const library = await openLibrary({
-        store: services.openKeyValueStore(namespace),
-        files: services.openFileStore(namespace),
-        imageResizer: services.imageResizer
-      });
+      storage = await openAccountStorage(services, account);
+      const { namespace, store, files } = storage;
+      const library = await openLibrary({ store, files, imageResizer: services.imageResizer });
       scopeController = new AbortController();
       const { signal } = scopeController;
       signal.addEventListener("abort", () => library.database.close());
@@ -72,11 +83,37 @@ export function createSessionStore(services: AppServices): SessionStore {
       await openSession(session);
     }
 
-    async function closeSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
+    async function closeSession(end: SessionEnd): Promise<void> {
       token = undefined;
       scopeController.abort();
-      setState({ phase: { status: "signedOut", hasExpired } });
+      setState({ phase: { status: "signedOut", end } });
       await services.secretStore.remove(SESSION_SECRET_NAME);
+    }
+
+    async function requestDeletion(): Promise<Account> {
+      isDeletionInFlight = true;
+      try {
+        return await backend.deleteAccount();
+      } catch (error) {
+        const isUnauthorized = error instanceof BackendError && error.code === "unauthorized";
+        if (isUnauthorized) await closeSession({ reason: "expired" });
+        throw error;
+      } finally {
+        isDeletionInFlight = false;
+      }
+    }
+
+    /** Stops the account's screens and background work first, so that nothing syncs the erasure. */
+    async function eraseDevice(): Promise<"erased" | "erasureFailed"> {
+      token = undefined;
+      scopeController.abort();
+      setState({ phase: { status: "loading" } });
+      try {
+        await storage?.erase();
+        return "erased";
+      } catch {
+        return "erasureFailed";
+      }
     }
 
     return {
@@ -87,7 +124,7 @@ export function createSessionStore(services: AppServices): SessionStore {
         try {
           const json = await services.secretStore.read(SESSION_SECRET_NAME);
           if (json) await openSession(JSON.parse(json) as Session);
-          else setState({ phase: { status: "signedOut", hasExpired: false } });
+          else setState({ phase: { status: "signedOut" } });
         } catch (error) {
           setState({ phase: { status: "failed", error } });
         }
@@ -105,7 +142,13 @@ export function createSessionStore(services: AppServices): SessionStore {
       async signOut() {
         // An offline device still signs out: it deletes the only copy of the token.
         await backend.signOut().catch(() => undefined);
-        await closeSession({ hasExpired: false });
+        await closeSession({ reason: "signedOut" });
+      },
+
+      async deleteAccount({ shouldEraseDevice }) {
+        const account = await requestDeletion();
+        const deviceData = shouldEraseDevice ? await eraseDevice() : "kept";
+        await closeSession({ reason: "deleted", account, deviceData });
       }
     };
   });

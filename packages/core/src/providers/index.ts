@@ -3,3 +3,4 @@ export { listProviderModels } from "./providerHttp";
 export * from "./providerKeySchema";
 export * from "./providerKeyStore";
 export * from "./providerTable";
+export * from "./storedSecret";

@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
-import Info from "lucide-react-native/icons/info";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { Banner, Button, Gradient, Logo, Screen, Text } from "../../components";
+import { Button, Gradient, Logo, Screen, Text } from "../../components";
 import { useSessionStore } from "../../session";
 import { useTheme } from "../../styles/theme";
 import { CodeStep } from "./CodeStep";
 import { EmailStep, type CodeRequest } from "./EmailStep";
 import { RestoreAccountStep } from "./RestoreAccountStep";
+import { SessionEndBanner } from "./SessionEndBanner";
 
 /** Keeps the button below the focused field above the keyboard too. */
 const KEYBOARD_CLEARANCE = 110;
@@ -69,9 +69,7 @@ export function SignInScreen(): ReactElement {
         ]}
       >
         <BrandHeader />
-        {phase.status === "signedOut" && phase.hasExpired && (
-          <Banner icon={Info} tone="warning" message={t("expired")} />
-        )}
+        {phase.status === "signedOut" && phase.end && <SessionEndBanner end={phase.end} />}
         {phase.status === "deletionPending" ? (
           <RestoreAccountStep account={phase.account} />
         ) : (

@@ -1,16 +1,12 @@
 import type { ModelRef } from "@inkfern/formats";
 import { useNavigation } from "@react-navigation/native";
-import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Button, ChoiceItem, SettingsGroup, SettingsItem, Sheet } from "../../components";
-import { getLoadedValue } from "../../hooks";
+import { Badge, SettingsGroup, SettingsItem, Sheet } from "../../components";
 import { useIsPro } from "../wallet";
-import { toKeyRef } from "./modelRefs";
 import { OfficialModelGroup } from "./OfficialModelGroup";
-import { describeKeyTarget, useProviderKeys } from "./providerKeys";
+import { ProviderKeyGroup } from "./ProviderKeyGroup";
 import { useModelSummary } from "./useModelSummary";
 
 interface ModelSheetProps {
@@ -25,7 +21,6 @@ export function ModelSheet({ value, onChange, ...sheetProps }: ModelSheetProps):
   const { t } = useTranslation(["models", "common"]);
   const navigation = useNavigation();
   const isPro = useIsPro();
-  const keys = getLoadedValue(useProviderKeys()) ?? [];
   const selectedRef = useModelSummary(value).modelRef;
 
   function selectModel(modelRef: ModelRef): void {
@@ -36,25 +31,10 @@ export function ModelSheet({ value, onChange, ...sheetProps }: ModelSheetProps):
   return (
     <Sheet {...sheetProps} title={t("model")} subtitle={t("sheet.subtitle")}>
       <OfficialModelGroup selectedRef={selectedRef} onSelect={selectModel} />
-      <SettingsGroup label={t("keys.title")}>
-        {isPro &&
-          keys.map(key => (
-            <ChoiceItem
-              key={key.id}
-              icon={KeyRound}
-              title={key.model}
-              subtitle={t("sheet.keyTarget", { target: describeKeyTarget(key) })}
-              isSelected={toKeyRef(key.id) === selectedRef}
-              onPress={() => selectModel(toKeyRef(key.id))}
-            />
-          ))}
-        {isPro ? (
-          <SettingsItem
-            icon={Plus}
-            title={t("keys.add")}
-            onPress={() => navigation.navigate("ProviderKey")}
-          />
-        ) : (
+      {isPro ? (
+        <ProviderKeyGroup selectedRef={selectedRef} onSelect={selectModel} />
+      ) : (
+        <SettingsGroup label={t("keys.title")}>
           <SettingsItem
             icon={Lock}
             tone="gem"
@@ -63,9 +43,8 @@ export function ModelSheet({ value, onChange, ...sheetProps }: ModelSheetProps):
             subtitle={t("sheet.lockedMessage")}
             onPress={() => navigation.navigate("Wallet")}
           />
-        )}
-      </SettingsGroup>
-      <Button variant="soft" label={t("title")} onPress={() => navigation.navigate("Models")} />
+        </SettingsGroup>
+      )}
     </Sheet>
   );
 }

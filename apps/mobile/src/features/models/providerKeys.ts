@@ -29,7 +29,7 @@ export function getProviderName(provider: ProviderId): string {
 }
 
 /** `baseUrl` has passed `providerConnectionSchema`. */
-export function getHost(baseUrl: string): string {
+function getHost(baseUrl: string): string {
   return baseUrl.split("/")[2] ?? baseUrl;
 }
 

@@ -1,7 +1,9 @@
 import type { ModelRef } from "@inkfern/formats";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { getLoadedValue, usePreferences } from "../../hooks";
-import { useIsPro } from "../wallet";
+import { useAccountScope } from "../../session";
+import { getWalletResource, useIsPro } from "../wallet";
 import { useModelCatalog } from "./modelCatalog";
 import { findOfficialModel, getKeyId, toOfficialRef, type ModelProblem } from "./modelRefs";
 import { useProviderKeys } from "./providerKeys";
@@ -26,6 +28,7 @@ export function useModelSummary(modelRef: ModelRef | null): ModelSummary {
   const catalog = useModelCatalog();
   const keys = useProviderKeys();
   const isPro = useIsPro();
+  const walletStatus = useStore(getWalletResource(useAccountScope()).store, ({ status }) => status);
   const effectiveRef = modelRef ?? defaultModelRef;
   const keyId = getKeyId(effectiveRef);
 
@@ -33,7 +36,10 @@ export function useModelSummary(modelRef: ModelRef | null): ModelSummary {
     const key = getLoadedValue(keys)?.find(({ id }) => id === keyId);
     const label = key?.model ?? t("ownKey");
     const summary = { ...NO_COST, modelRef: effectiveRef, source: "byok", label } as const;
-    if (keys.status === "loading") return { ...summary, availability: "loading" };
+    if (keys.status === "loading" || walletStatus === "loading") {
+      return { ...summary, availability: "loading" };
+    }
+    if (walletStatus === "error") return { ...summary, availability: "server_unreachable" };
     if (!isPro) return { ...summary, availability: "pro_lapsed" };
     return { ...summary, availability: key ? "available" : "key_missing" };
   }

@@ -18,6 +18,14 @@ export const auth = {
     changeEmail: "Change e-mail"
   },
   expired: "You were signed out. Your chats and drafts are still on this device.",
+  deleted: {
+    title: "Your account will be deleted",
+    message: "It will be erased on {{date}}. Sign in before then to restore it.",
+    kept: "Your characters and chats are still on this device.",
+    erased: "Your data on this device has been erased.",
+    erasureFailed:
+      "Some data on this device couldn’t be erased. Remove the app, or clear this site’s data."
+  },
   deletion: {
     title: "This account is being deleted",
     message:

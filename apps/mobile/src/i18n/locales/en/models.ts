@@ -36,7 +36,6 @@ export const models = {
   },
   sheet: {
     subtitle: "Prices are for one reply.",
-    keyTarget: "{{target}} · no gems",
     lockedTitle: "Bring your own key",
     lockedMessage: "Chat through your provider and spend no gems"
   },
