@@ -36,11 +36,7 @@ export class Summarizer {
   readonly jobs = createStore<Record<string, SummaryJob | undefined>>()(() => ({}));
   private readonly controllers = new Map<string, AbortController>();
 
-  constructor(private readonly environment: SummarizerEnvironment) {
-    environment.signal.addEventListener("abort", () => {
-      for (const controller of this.controllers.values()) controller.abort();
-    });
-  }
+  constructor(private readonly environment: SummarizerEnvironment) {}
 
   /** Call it after a reply. It makes at most one request, and reports a failure only in `jobs`. */
   async summarizeIfDue(chatId: string): Promise<void> {
@@ -96,7 +92,9 @@ export class Summarizer {
     }
     const controller = new AbortController();
     this.controllers.set(chatId, controller);
-    const unsubscribe = chats.subscribe(chatId, chat => !chat && controller.abort());
+    const cancelJob = (): void => controller.abort();
+    const unsubscribe = chats.subscribe(chatId, chat => !chat && cancelJob());
+    this.environment.signal.addEventListener("abort", cancelJob);
     try {
       await store.runExclusive(lockName, async () => {
         const chat = await chats.get(chatId);
@@ -110,6 +108,7 @@ export class Summarizer {
       throw error;
     } finally {
       unsubscribe();
+      this.environment.signal.removeEventListener("abort", cancelJob);
       this.controllers.delete(chatId);
     }
   }

@@ -1,12 +1,11 @@
 import type { AuthorsNote, Chat } from "@inkfern/formats";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { createIntegerSchema, Disclosure, LongTextField, NumberItem } from "../../components";
+import { Disclosure, LongTextField, NumberItem } from "../../components";
 import { SelectItem, SettingsGroup, showErrorToast } from "../../components";
+import { countSchema, createChoices } from "../../components/library";
 import { useAutosave } from "../../hooks";
 import { useLibrary } from "../../session";
-
-const POSITIONS = ["atDepth", "afterSystemPrompt", "beforeSystemPrompt"] as const;
 
 export function AuthorsNoteFields({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation("chatSettings");
@@ -33,7 +32,9 @@ export function AuthorsNoteFields({ chat }: { chat: Chat }): ReactElement {
         <SettingsGroup>
           <SelectItem
             title={t("note.position")}
-            choices={POSITIONS.map(value => ({ value, title: t(`note.positions.${value}`) }))}
+            choices={createChoices<AuthorsNote["position"]>(
+              t("note.positions", { returnObjects: true })
+            )}
             value={note.position}
             onChange={position => void saveNote({ position }).catch(showErrorToast)}
           />
@@ -70,7 +71,7 @@ function CountItem({ storedValue, save, ...rowProps }: CountItemProps): ReactEle
   const [invalidInput, setInvalidInput] = useState<{ value: number | null; error?: string }>();
 
   function changeValue(value: number | null): void {
-    const result = createIntegerSchema({ min: 0, max: 10_000 }).safeParse(value);
+    const result = countSchema.safeParse(value);
     setInvalidInput(result.success ? undefined : { value, error: result.error.issues[0]?.message });
     if (result.success) changeSavedValue(result.data);
   }

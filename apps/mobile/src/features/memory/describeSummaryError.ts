@@ -2,6 +2,7 @@ import { CompletionError } from "@inkfern/core/completion";
 import { SummaryError } from "@inkfern/core/memory";
 import { i18next } from "../../i18n";
 import { describeError } from "../../i18n/describeError";
+import { describeProviderError } from "../models";
 
 export function describeSummaryError(error: unknown): string {
   if (error instanceof SummaryError) return i18next.t(`memory:errors.${error.code}`);
@@ -13,6 +14,11 @@ export function describeSummaryError(error: unknown): string {
       return i18next.t("errors.rateLimited");
     case "insufficient_gems":
       return i18next.t("memory:errors.insufficientGems");
+    case "provider_error":
+    case "provider_unreachable": {
+      const { title, message } = describeProviderError(error);
+      return `${title}\n${message}`;
+    }
     default:
       return i18next.t("memory:errors.failed");
   }
