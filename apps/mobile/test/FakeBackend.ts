@@ -1,5 +1,6 @@
 import type { ApiSchemas, GeneratedCharacter } from "@inkfern/core/api";
 import { addAccountRoutes, addCompletionRoutes, addWalletRoutes } from "./fakeRoutes";
+import { addSyncRoutes } from "./fakeSyncRoutes";
 import { FakeApiError, FakeUser } from "./FakeUser";
 import {
   FakeXMLHttpRequest,
@@ -67,6 +68,7 @@ export class FakeBackend {
     addAccountRoutes(this);
     addWalletRoutes(this);
     addCompletionRoutes(this);
+    addSyncRoutes(this);
   }
 
   /** Sends every later request to this backend. */

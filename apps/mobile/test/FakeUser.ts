@@ -1,4 +1,5 @@
 import type { Account, ApiSchemas, LedgerEntry, Wallet } from "@inkfern/core/api";
+import { MemorySyncServer } from "@inkfern/core/test/memorySyncServer";
 
 export const DAY_MS = 86_400_000;
 
@@ -63,6 +64,7 @@ export class FakeUser {
   lastClaimDay: number | null = null;
   /** Newest entry first. */
   readonly ledger: LedgerEntry[] = [];
+  readonly syncServer = new MemorySyncServer();
   private readonly createdAt = new Date().toISOString();
   private readonly unsettledCharges = new Map<string, Charge>();
 

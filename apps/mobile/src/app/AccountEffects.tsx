@@ -6,6 +6,7 @@ import { useFileDropEffects } from "../features/import";
 import { useMemoryEffects } from "../features/memory";
 import { useModelCatalogEffects } from "../features/models";
 import { useRegexEffects } from "../features/regex";
+import { useSyncEffects } from "../features/sync";
 import { useWalletEffects } from "../features/wallet";
 import { useLibrary } from "../session";
 
@@ -30,5 +31,6 @@ export function AccountEffects(): null {
   useModelCatalogEffects();
   useChatEffects();
   useFileDropEffects();
+  useSyncEffects();
   return null;
 }
