@@ -16,13 +16,14 @@ const HEADER_CLEARANCE = 60;
 function ToastCard(params: ToastConfigParams<ToastOptions>): ReactElement {
   const { text1, isVisible, hide, props } = params;
   const { tone = "accent", action } = props;
-  const { tw } = useTheme();
+  const { tw, scheme } = useTheme();
   return (
     <View
       role="status"
       aria-hidden={!isVisible}
       style={[
-        tw`mx-4 min-h-12 max-w-form shrink flex-row items-center gap-2.5 rounded-field border border-separator bg-surfaceRaised py-1.5 pl-3.5 shadow-md`,
+        tw`mx-4 min-h-12 max-w-form shrink flex-row items-center gap-2.5 rounded-field border border-separator py-1.5 pl-3.5 shadow-lg`,
+        scheme === "dark" ? tw`bg-surfaceRaised` : tw`bg-surface`,
         action ? tw`pr-1` : tw`pr-4`
       ]}
     >

@@ -12,6 +12,7 @@ import {
   BackButton,
   Button,
   FormLongTextField,
+  Gradient,
   Screen,
   ScreenFooter,
   ScreenHeader,
@@ -43,7 +44,7 @@ interface CharacterEditorProps {
 export function CharacterEditor(props: CharacterEditorProps): ReactElement {
   const { characterId, character, onRestart } = props;
   const { t } = useTranslation(["character", "common"]);
-  const { tw } = useTheme();
+  const { tw, colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation<ScreenProps<"Character">["navigation"]>();
   const scope = useAccountScope();
@@ -114,6 +115,10 @@ export function CharacterEditor(props: CharacterEditorProps): ReactElement {
           onOpenSection={setOpenSection}
         />
       </ScreenScrollView>
+      {/* Keeps the status bar legible over the portrait. */}
+      <View style={[tw`absolute inset-x-0`, { height: top, pointerEvents: "none" }]}>
+        <Gradient stops={[0.85, 0.6, 0].map(opacity => ({ color: colors.canvas, opacity }))} />
+      </View>
       {characterId && (
         <View
           style={[

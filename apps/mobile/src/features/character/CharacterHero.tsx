@@ -1,19 +1,20 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Gradient, Portrait, Text } from "../../components";
 import { useIsWideWindow } from "../../hooks";
 import { useTheme } from "../../styles/theme";
 import type { CharacterFieldsProps } from "./characterForm";
 
 const MAX_VISIBLE_TAG_COUNT = 6;
+const PORTRAIT_ASPECT_RATIO = 3 / 4;
 const WINDOW_HEIGHT_FRACTION = 0.46;
 
 /** The portrait, fading into the canvas behind the name and tags. */
 export function CharacterHero({ control }: CharacterFieldsProps): ReactElement {
   const { tw, colors } = useTheme();
   const [name, avatarId, tags] = useWatch({ control, name: ["name", "avatarId", "tags"] });
-  const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  const { width, height } = useWindowDimensions();
   const isWide = useIsWideWindow();
   const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
   const tagLabels =
@@ -46,8 +47,17 @@ export function CharacterHero({ control }: CharacterFieldsProps): ReactElement {
     );
   }
   return (
-    <View style={[tw`-mx-4 -mt-1 justify-end`, { minHeight }]}>
-      <Portrait {...portraitProps} style={[StyleSheet.absoluteFill, tw`bottom-px`]} />
+    <View style={[tw`-mx-4 -mt-1 justify-end`, { minHeight: height * WINDOW_HEIGHT_FRACTION }]}>
+      {/* Faces are near the top of a card, so a picture is cropped at the bottom. */}
+      <View style={tw`absolute inset-0 bottom-px overflow-hidden`}>
+        <Portrait
+          {...portraitProps}
+          style={[
+            tw`min-h-full w-full`,
+            avatarId !== null && { height: width / PORTRAIT_ASPECT_RATIO }
+          ]}
+        />
+      </View>
       <View style={tw`gap-2 px-4 pt-24`}>
         <Gradient
           stops={[0, 0.35, 0.8, 0.96, 1].map(opacity => ({ color: colors.canvas, opacity }))}
