@@ -14,6 +14,9 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 /** Safari reports the Enter that ends an IME composition only through this key code. */
 const IME_KEY_CODE = 229;
 
+/** A longer name would wrap the placeholder. */
+const MAX_PLACEHOLDER_NAME_LENGTH = 16;
+
 const IS_BROWSER = Platform.OS === "web";
 /** A phone's multiline input grows by itself; a textarea needs this CSS property. */
 const BROWSER_INPUT_STYLE = { fieldSizing: "content" } as TextStyle;
@@ -29,6 +32,10 @@ function isSendKey({ key, shiftKey, isComposing, keyCode }: BrowserKey): boolean
   return key === "Enter" && !shiftKey && !isComposing && keyCode !== IME_KEY_CODE;
 }
 
+function StopIcon(props: { size?: number; color?: string }): ReactElement {
+  return <Square {...props} fill={props.color} />;
+}
+
 export function Composer(): ReactElement {
   const { t } = useTranslation("chat");
   const { tw } = useTheme();
@@ -37,7 +44,8 @@ export function Composer(): ReactElement {
   const draft = useStore(session.store, state => state.draft);
   const isBusy = useStore(session.store, state => state.isBusy);
   const lastPress = useRef({ time: 0, wasBusy: false });
-  const label = t("composer.label", { name: setup.character.name });
+  const { name } = setup.character;
+  const label = t("composer.label", { name });
 
   function sendDraft(): void {
     void session.generateReply({ type: "send" });
@@ -62,7 +70,7 @@ export function Composer(): ReactElement {
     <View style={tw`flex-row items-end gap-2 px-3`}>
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={name.length <= MAX_PLACEHOLDER_NAME_LENGTH ? label : t("composer.placeholder")}
         multiline
         value={draft}
         onChangeText={text => session.draft.setText(text)}
@@ -74,8 +82,8 @@ export function Composer(): ReactElement {
       />
       <IconButton
         variant="primary"
-        icon={isBusy ? Square : ArrowUp}
-        iconSize={isBusy ? 18 : 22}
+        icon={isBusy ? StopIcon : ArrowUp}
+        iconSize={isBusy ? 16 : 22}
         label={t(isBusy ? "composer.stop" : "composer.send")}
         disabled={!isBusy && draft.trim() === ""}
         onPress={handleButtonPress}

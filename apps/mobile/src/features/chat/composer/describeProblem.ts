@@ -2,26 +2,24 @@ import type { ChatProblem } from "@inkfern/core/chat";
 import type { CompletionError } from "@inkfern/core/completion";
 import { i18next } from "../../../i18n";
 import { describeError } from "../../../i18n/describeError";
+import { describeProviderError } from "../../models";
 
 interface ProblemDescription {
   title?: string;
   message: string;
 }
 
-function describeCompletionError({ code, details }: CompletionError): ProblemDescription {
+function describeCompletionError(error: CompletionError): ProblemDescription {
   const t = i18next.getFixedT(null, "chat");
-  const { status, providerMessage, retryAfterSeconds, mayBeCors, isRefunded } = details;
-  if (code === "provider_error") {
-    return {
-      title: status ? t("notice.providerStatusTitle", { status }) : t("notice.providerTitle"),
-      message: providerMessage || t("completionErrors.provider_error")
-    };
+  const { code, details } = error;
+  if (code === "provider_error" || code === "provider_unreachable") {
+    return describeProviderError(error);
   }
   const sentences = [
     t(`completionErrors.${code}`),
-    mayBeCors && t("notice.cors"),
-    retryAfterSeconds && t("notice.retryAfter", { count: Math.ceil(retryAfterSeconds) }),
-    isRefunded && t("notice.refunded")
+    details.retryAfterSeconds &&
+      i18next.t("models:errors.retryAfter", { count: Math.ceil(details.retryAfterSeconds) }),
+    details.isRefunded && t("notice.refunded")
   ];
   return { message: sentences.filter(Boolean).join(" ") };
 }

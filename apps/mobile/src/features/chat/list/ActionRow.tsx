@@ -8,13 +8,15 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { Button, Icon, IconButton, Text, Touchable, type IconComponent } from "../../../components";
 import { useTheme } from "../../../styles/theme";
 import { appendPrice, useChatView } from "../chatView";
 import { GemPrice } from "../GemPrice";
 
+/** Below this window width, the row only fits without padding around its prices. */
+const MIN_PADDED_WIDTH = 360;
 const ICON_PROPS = { variant: "muted", iconSize: 18 } as const;
 
 interface ActionRowProps {
@@ -33,12 +35,13 @@ function GenerateButton(props: {
 }): ReactElement {
   const { t } = useTranslation("chat");
   const { tw } = useTheme();
+  const { width } = useWindowDimensions();
   const { session, replyGemCost } = useChatView();
   return (
     <Touchable
       aria-label={appendPrice(t(`actions.${props.type}`), replyGemCost)}
       onPress={() => void session.generateReply({ type: props.type })}
-      style={tw`min-h-11 min-w-11 flex-row items-center justify-center gap-1 px-1`}
+      style={tw`min-h-11 min-w-11 flex-row items-center justify-center gap-1 ${width >= MIN_PADDED_WIDTH ? "px-2.5" : ""}`}
     >
       <Icon icon={props.icon} size={18} color="textMuted" />
       <GemPrice gemCount={replyGemCost} />

@@ -86,7 +86,7 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
     <Pressable
       accessible={false}
       tabIndex={-1}
-      testID={isHighlighted ? "highlighted-message" : undefined}
+      testID={isHighlighted ? "highlighted-message" : "message"}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={onLongPress}
       style={[

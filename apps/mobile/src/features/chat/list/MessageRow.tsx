@@ -28,8 +28,8 @@ interface MessageRowProps extends RowItem {
 }
 
 const ROW_LAYOUTS = {
-  assistant: "flex-row",
-  user: "flex-row-reverse",
+  assistant: "flex-row pl-3",
+  user: "flex-row-reverse pr-3",
   system: "flex-row justify-center pl-11"
 } as const;
 
@@ -88,7 +88,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   );
 
   return (
-    <View style={tw`w-full max-w-content self-center overflow-hidden px-3 pt-2.5`}>
+    <View style={tw`w-full max-w-content self-center overflow-hidden pt-2.5`}>
       {startsDay && <DaySeparator time={message.createdAt} />}
       {isLast && message.role === "assistant" ? (
         <SwipeableReply

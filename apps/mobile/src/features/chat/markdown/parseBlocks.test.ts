@@ -29,6 +29,7 @@ test("keeps dialogue open across emphasis", () => {
 
 test.each([
   ["*She waves.* Hi", "She waves."],
+  ["*She waves.\n\nHi", "She waves."],
   ["*她笑了。*你好", "她笑了。"],
   ["<em>She waves.</em> Hi", "She waves."]
 ])("renders the action of %s in italics", (text, action) => {

@@ -62,7 +62,12 @@ export const chat = {
     deleteHint_other: "Also deletes its {{count}} other versions",
     deleted: "Message deleted"
   },
-  composer: { label: "Message {{name}}", send: "Send", stop: "Stop" },
+  composer: {
+    label: "Message {{name}}",
+    placeholder: "Write a message",
+    send: "Send",
+    stop: "Stop"
+  },
   quickReplies: {
     label: "Quick replies",
     unsupported: "This quick reply uses {{command}}, which Inkfern can’t run. Nothing was sent.",
@@ -86,12 +91,7 @@ export const chat = {
     truncated: "The reply reached its length limit.",
     filtered: "The model’s content filter ended this reply.",
     replyNotSaved: "This reply couldn’t be saved. Copy it, then free up some space on this device.",
-    refunded: "Your gems were refunded.",
-    providerTitle: "Your provider answered",
-    providerStatusTitle: "Your provider answered with error {{status}}",
-    retryAfter_one: "Try again in {{count}} second.",
-    retryAfter_other: "Try again in {{count}} seconds.",
-    cors: "It may not accept requests from a browser."
+    refunded: "Your gems were refunded."
   },
   completionErrors: {
     unreachable: "Offline – not sent",
@@ -105,9 +105,7 @@ export const chat = {
     insufficient_gems: "Not enough gems.",
     context_too_large: "The prompt is too long for this model. Lower the preset’s context size.",
     rate_limited: "Too many replies at once.",
-    model_failed: "The model couldn’t finish a reply.",
-    provider_unreachable: "Can’t reach your provider.",
-    provider_error: "Your provider couldn’t write a reply."
+    model_failed: "The model couldn’t finish a reply."
   },
   promptParts: {
     systemPrompt: "The system prompt",
