@@ -138,7 +138,7 @@ export class ChatSession {
         const retryRequest = { type: retryType } as const;
         store.setState({ notice: { problem: { type: finishReason }, retryRequest } });
       }
-      environment.onReplyComplete?.(chatId);
+      environment.onReplyComplete(chatId);
       return true;
     } catch (error) {
       const retryRequests = {

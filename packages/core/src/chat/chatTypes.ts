@@ -22,11 +22,11 @@ export interface ChatEnvironment {
   getBalance(): Promise<number | undefined>;
   /** Never rejects: without a response, it resolves to the last known balance. */
   refreshBalance(): Promise<number | undefined>;
-  recall?(
+  recall(
     chatId: string,
     query: { messages: readonly Message[]; firstHistoryIndex: number; signal: AbortSignal }
   ): Promise<readonly RecalledChunk[]>;
-  onReplyComplete?(chatId: string): void;
+  onReplyComplete(chatId: string): void;
 }
 
 export type GenerationRequest =

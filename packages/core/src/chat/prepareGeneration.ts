@@ -107,8 +107,8 @@ export async function prepareGeneration(
     ...context,
     generationType,
     continueInstruction: isSend ? undefined : request.instruction,
-    recall: async firstHistoryIndex =>
-      environment.recall?.(chatId, { messages: context.messages, firstHistoryIndex, signal }) ?? []
+    recall: firstHistoryIndex =>
+      environment.recall(chatId, { messages: context.messages, firstHistoryIndex, signal })
   });
   if (prompt.type === "tooLarge") {
     throw new ChatProblemError({ type: "promptTooLarge", overflow: prompt });

@@ -17,11 +17,17 @@ export function ChatHeader({ modelName }: { modelName: string }): ReactElement {
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { setup, replyGemCost, openSheet } = useChatView();
+  const { session, setup, replyGemCost, openSheet } = useChatView();
   const { chat, character, persona } = setup;
   const personaLabel = persona?.name ?? t("header.noPersona");
   const modelLabel = appendPrice(modelName, replyGemCost);
   const chipProps = { size: "chip", variant: "raised", trailingIcon: ChevronDown } as const;
+
+  function openMenu(): void {
+    // The prompt preview reads the stored draft.
+    session.savePendingChanges();
+    openSheet("menu");
+  }
 
   return (
     <View style={[tw`bg-surface`, { paddingTop: top }]}>
@@ -46,11 +52,7 @@ export function ChatHeader({ modelName }: { modelName: string }): ReactElement {
             </View>
           </Touchable>
           <GemChip />
-          <IconButton
-            icon={EllipsisVertical}
-            label={t("header.menu")}
-            onPress={() => openSheet("menu")}
-          />
+          <IconButton icon={EllipsisVertical} label={t("header.menu")} onPress={openMenu} />
         </View>
         <View style={tw`flex-row gap-2 px-4 pb-2.5 pt-0.5`}>
           <Button

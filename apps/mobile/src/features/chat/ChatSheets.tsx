@@ -1,13 +1,18 @@
 import { startChat } from "@inkfern/core/chat";
 import type { Chat } from "@inkfern/formats";
 import { StackActions, useNavigation } from "@react-navigation/native";
+import Brain from "lucide-react-native/icons/brain";
 import MessageCirclePlus from "lucide-react-native/icons/message-circle-plus";
+import ScanEye from "lucide-react-native/icons/scan-eye";
 import Share from "lucide-react-native/icons/share";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuSheet, showErrorToast } from "../../components";
 import { useLibrary } from "../../session";
+import { ChatSettingsSheet, PromptSheet } from "../chat-settings";
 import { useExport } from "../import";
+import { MemorySheet } from "../memory";
 import { ModelSheet } from "../models";
 import { PersonaSheet } from "../personas";
 import { useChatView, type ChatSheetName } from "./chatView";
@@ -22,7 +27,7 @@ export function ChatSheets({ openName, onClose }: ChatSheetsProps): ReactElement
   const library = useLibrary();
   const navigation = useNavigation();
   const exportItem = useExport();
-  const { session, setup, scriptContext } = useChatView();
+  const { session, setup, scriptContext, openSheet } = useChatView();
   const { chat, character } = setup;
   const { name } = character;
 
@@ -42,6 +47,13 @@ export function ChatSheets({ openName, onClose }: ChatSheetsProps): ReactElement
         isOpen={openName === "menu"}
         onClose={onClose}
         actions={[
+          { title: t("menu.memory"), icon: Brain, onPress: () => openSheet("memory") },
+          {
+            title: t("menu.settings"),
+            icon: SlidersHorizontal,
+            onPress: () => openSheet("settings")
+          },
+          { title: t("menu.prompt", { name }), icon: ScanEye, onPress: () => openSheet("prompt") },
           { title: t("menu.newChat", { name }), icon: MessageCirclePlus, onPress: openNewChat },
           {
             title: t("menu.export"),
@@ -65,6 +77,9 @@ export function ChatSheets({ openName, onClose }: ChatSheetsProps): ReactElement
           updateChat({ modelRef });
         }}
       />
+      <MemorySheet chatId={chat.id} isOpen={openName === "memory"} onClose={onClose} />
+      <ChatSettingsSheet chatId={chat.id} isOpen={openName === "settings"} onClose={onClose} />
+      <PromptSheet chatId={chat.id} isOpen={openName === "prompt"} onClose={onClose} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { ChatEngine } from "@inkfern/core/chat";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { defineAccountSingleton, useAccountScope } from "../../session";
+import { getChatMemory } from "../memory";
 import { resolveCompletionModel } from "../models";
 import { loadRegexGuard } from "../regex";
 import { getBalance, getWalletResource } from "../wallet";
@@ -18,7 +19,9 @@ export const getChatEngine = defineAccountSingleton(scope => {
     loadRegexGuard: () => loadRegexGuard(scope),
     resolveModel: modelRef => resolveCompletionModel(scope, modelRef),
     getBalance: () => walletResource.get().then(toBalance),
-    refreshBalance: () => walletResource.refresh().then(toBalance)
+    refreshBalance: () => walletResource.refresh().then(toBalance),
+    recall: (chatId, query) => getChatMemory(scope).recall(chatId, query),
+    onReplyComplete: chatId => getChatMemory(scope).summarizeIfDue(chatId)
   });
 });
 

@@ -46,7 +46,10 @@ export function splitSegments(text: string, isStreaming = false): Segment[] {
   }
 
   const remainder = markdown.slice(start).trim();
-  const segments = sources.map(source => ({ source: closeEmphasis(source, false), isPlain: false }));
+  const segments = sources.map(source => ({
+    source: closeEmphasis(source, false),
+    isPlain: false
+  }));
   if (remainder === "") return segments;
   const isPlain = markdown.length > MAX_FORMATTED_LENGTH || sources.length === MAX_SEGMENT_COUNT;
   const source = isPlain ? remainder : closeEmphasis(remainder, isStreaming);
