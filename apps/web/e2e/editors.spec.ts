@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import {
   createLorebookDraft,
   createLoreEntry,
@@ -7,6 +6,7 @@ import {
   parseLibraryFile
 } from "@inkfern/formats";
 import type { Page } from "@playwright/test";
+import { chooseFiles, readDownload } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import {
   seedLorebooks,
@@ -35,9 +35,9 @@ async function chooseMenuAction(page: Page, entityName: string, action: string) 
 }
 
 async function exportEntity(page: Page, entityName: string) {
-  const downloading = page.waitForEvent("download");
-  await chooseMenuAction(page, entityName, "Export");
-  return JSON.parse(await readFile(await (await downloading).path(), "utf8"));
+  await getButton(page, `More for ${entityName}`).click();
+  const { bytes } = await readDownload(page, getButton(page, "Export"));
+  return JSON.parse(Buffer.from(bytes).toString());
 }
 
 /** The names of the rows, from top to bottom as they are drawn. */
@@ -321,6 +321,18 @@ test.describe("quick replies", () => {
     await saveEditor(page);
     await page.goto(`/quick-reply-set/${id}`);
     await expect.poll(() => readRowNames(page)).toEqual(expected);
+  });
+
+  test("Import on the empty list previews the chosen set", async ({ page, openApp }) => {
+    const text = JSON.stringify({
+      version: 2,
+      name: "Travel",
+      qrList: [{ label: "Go", message: "Onward." }]
+    });
+    await openApp({ path: "/quick-replies" });
+    const importButton = getButton(page, "Import a set").filter({ hasText: "Import" });
+    await chooseFiles(page, importButton, [{ name: "set.json", bytes: Buffer.from(text) }]);
+    await expect(page.getByText("Travel", { exact: true })).toBeVisible();
   });
 
   test("Move up reorders without dragging", async ({ page, openApp }) => {

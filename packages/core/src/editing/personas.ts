@@ -1,5 +1,5 @@
 import type { Draft, Persona } from "@inkfern/formats";
-import { deleteAvatarIfUnused, type Library } from "../storage";
+import type { Library } from "../storage";
 
 /** The first persona becomes the default. */
 export async function createPersona(library: Library, draft: Draft<Persona>): Promise<Persona> {
@@ -9,14 +9,12 @@ export async function createPersona(library: Library, draft: Draft<Persona>): Pr
   return persona;
 }
 
-/** A new name also replaces the name in prompts. A replaced avatar is deleted unless shared. */
+/** A new name also replaces the name in prompts. */
 export async function updatePersona(
   library: Library,
   personaId: string,
   changes: Partial<Draft<Persona>>
 ): Promise<void> {
-  const previous = await library.personas.get(personaId);
   const isRenamed = changes.name !== undefined;
   await library.personas.update(personaId, isRenamed ? { ...changes, promptName: null } : changes);
-  if (changes.avatarId !== undefined) await deleteAvatarIfUnused(library, previous?.avatarId);
 }

@@ -50,8 +50,9 @@ function pickChanges<Values extends FieldValues>(
     typeof value === "object" && value !== null
       ? JSON.stringify(value) !== JSON.stringify(original)
       : value !== original;
-  const entries = Object.entries(values).filter(([name, value]) =>
-    isChanged(value, baseline[name])
+  const entries = Object.entries(values).filter(
+    // The form's copy of `extensions` can lack keys such as "__proto__", so it is never stored.
+    ([name, value]) => name !== "extensions" && isChanged(value, baseline[name])
   );
   return Object.fromEntries(entries) as Partial<Values>;
 }
@@ -94,9 +95,12 @@ export function useEditor<Values extends FieldValues, Result = unknown>(
     leave(result);
   }
 
-  const saveAction = useAction<[]>(
-    handleSubmit(saveChanges, () => showToast(t("editing:fixErrors"), { tone: "warning" }))
-  );
+  function reportErrors(fieldErrors: object): void {
+    // The name field takes the focus, and a toast would cover it. Other fields can be off screen.
+    if (!("name" in fieldErrors)) showToast(t("editing:fixErrors"), { tone: "warning" });
+  }
+
+  const saveAction = useAction<[]>(handleSubmit(saveChanges, reportErrors));
 
   return {
     control,

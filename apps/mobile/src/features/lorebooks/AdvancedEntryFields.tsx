@@ -42,6 +42,7 @@ export function AdvancedEntryFields({ control }: { control: Control<LoreEntry> }
           name="scanDepth"
           title={t("scanDepth")}
           subtitle={t("scanDepthHint")}
+          placeholder={t("scanDepthPlaceholder")}
         />
         <FormSelectItem
           control={control}

@@ -43,11 +43,12 @@ function EntryList({ lorebook }: { lorebook: Lorebook }): ReactElement {
   function getRowContent(entry: LoreEntry): RowContent {
     const { uid, title, keys, content, enabled } = entry;
     const name = getEntryName(entry);
-    const keyLine = title.trim() === "" ? "" : keys.join(", ");
+    const hasKeyLine = title.trim() !== "" && keys.length > 0;
+    const keyLine = hasKeyLine ? t("entries.keyLine", { keys: keys.join(", ") }) : "";
     return {
       title: name,
       badge: renderBadge(entry),
-      subtitle: [keyLine, content].map(toExcerpt).filter(Boolean).join(" · "),
+      subtitle: [keyLine, content].map(toExcerpt).filter(Boolean).join("\n"),
       onPress: () => navigation.navigate("LoreEntry", { lorebookId, uid }),
       toggle: {
         label: t("entries.enabledSwitch", { name }),

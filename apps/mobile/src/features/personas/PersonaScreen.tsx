@@ -29,9 +29,17 @@ import {
 import { useListItems, usePreferences } from "../../hooks";
 import type { ScreenProps } from "../../navigation/routes";
 import { useLibrary } from "../../session";
+import { AvatarField, useAvatarCleanup } from "../character";
 import { usePersonaActions } from "./usePersonaActions";
 
 type PersonaValues = Draft<Persona> & { isDefault: boolean | null };
+
+function PersonaAvatarField({ control }: { control: Control<PersonaValues> }): ReactElement {
+  const name = useWatch({ control, name: "name" });
+  const { field } = useController({ control, name: "avatarId" });
+  useAvatarCleanup(field.value);
+  return <AvatarField name={name} avatarId={field.value} onChange={field.onChange} />;
+}
 
 function PositionFields({ control }: { control: Control<PersonaValues> }): ReactElement {
   const { t } = useTranslation(["personas", "editing"]);
@@ -97,6 +105,7 @@ function PersonaEditor({ persona }: { persona?: Persona }): ReactElement {
       editor={editor}
       actions={persona && getActions(persona)}
     >
+      <PersonaAvatarField control={control} />
       <FormTextField
         control={control}
         name="name"

@@ -62,10 +62,11 @@ export function PromptBlockList({ control }: PresetFieldsProps): ReactElement | 
     return [...parts, ...(injection ? [t("blocks.atDepth", injection)] : [])].join(" · ");
   }
 
-  const enabledCount = blocks.filter(({ enabled }) => enabled).length;
+  const textBlocks = blocks.filter(({ isMarker }) => !isMarker);
+  const enabledCount = textBlocks.filter(({ enabled }) => enabled).length;
   return (
     <Section
-      label={t("blocks.title", { enabledCount, total: blocks.length })}
+      label={t("blocks.title", { enabledCount, total: textBlocks.length })}
       hint={rows.length === 0 ? t("common:noResults.message", { query: query.trim() }) : undefined}
     >
       {blocks.length > COLLAPSED_ROW_COUNT && (
@@ -93,7 +94,7 @@ export function PromptBlockList({ control }: PresetFieldsProps): ReactElement | 
         ))}
         {rows.length < matches.length && (
           <SettingsItem
-            title={t("blocks.showAll", { count: matches.length })}
+            title={t("blocks.showMore", { count: matches.length - rows.length })}
             titleColor="accent"
             indicator={null}
             onPress={() => setIsExpanded(true)}

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { Disclosure, FormTextField, TextField } from "../../components";
+import { Disclosure, FormTextField } from "../../components";
 import {
   countSchema,
   EditorFrame,
@@ -15,7 +15,7 @@ import {
 } from "../../components/library";
 import type { ScreenProps } from "../../navigation/routes";
 import { useLibrary } from "../../session";
-import { useTheme } from "../../styles/theme";
+import { CodeField } from "./CodeField";
 import { useRegexGuard } from "./regexGuard";
 import { RegexTester } from "./RegexTester";
 import {
@@ -41,9 +41,9 @@ function PatternField({ control }: ScriptFieldsProps): ReactElement {
   const problem = field.value === "" ? null : getScriptProblem(script, guard);
   return (
     <>
-      <TextField
+      <CodeField
         ref={field.ref}
-        variant="code"
+        submitBehavior="blurAndSubmit"
         label={t("editor.find")}
         placeholder={t("editor.findPlaceholder")}
         error={
@@ -61,18 +61,13 @@ function PatternField({ control }: ScriptFieldsProps): ReactElement {
 
 function ReplacementField({ control }: ScriptFieldsProps): ReactElement {
   const { t } = useTranslation("regex", { keyPrefix: "editor" });
-  const { tw } = useTheme();
-  const text = useWatch({ control, name: "replaceString" });
-  const isLong = text.length > 24 || text.includes("\n");
+  const { field } = useController({ control, name: "replaceString" });
   return (
-    <FormTextField
-      control={control}
-      name="replaceString"
-      multiline
-      variant="code"
+    <CodeField
       label={t("replace")}
       placeholder={t("replacePlaceholder")}
-      style={isLong ? tw`max-h-52` : tw`h-13 min-h-13 pt-3.5`}
+      value={field.value}
+      onChangeText={field.onChange}
     />
   );
 }

@@ -8,10 +8,10 @@ import {
   FormSwitchItem,
   SelectItem,
   SettingsGroup,
-  SwitchItem,
-  TextField
+  SwitchItem
 } from "../../components";
 import { createChoices } from "../../components/library";
+import { CodeField } from "./CodeField";
 
 export interface ScriptFieldsProps {
   control: Control<Draft<RegexScript>>;
@@ -95,9 +95,7 @@ function TrimStringsField({ control }: ScriptFieldsProps): ReactElement {
   const { field } = useController({ control, name: "trimStrings" });
   const [text, setText] = useState(field.value.join("\n"));
   return (
-    <TextField
-      multiline
-      variant="code"
+    <CodeField
       label={t("trimStrings")}
       hint={t("trimHint")}
       placeholder={t("trimPlaceholder")}

@@ -8,7 +8,7 @@ export const lorebooks = {
   },
   empty: {
     title: "Give your world a memory",
-    message: "A lorebook tells the model about places, people and history just when they come up."
+    message: "A lorebook recalls places, people and history just when they come up."
   },
   entryCount_one: "{{count, number}} entry",
   entryCount_other: "{{count, number}} entries",
@@ -41,6 +41,7 @@ export const lorebooks = {
     search: "Search titles, keys and text",
     emptyTitle: "No entries yet",
     emptyMessage: "An entry joins the prompt when one of its keys comes up in the chat.",
+    keyLine: "Keys: {{keys}}",
     untitled: "Untitled entry",
     constant: "Always",
     paused: "Key paused",
@@ -87,10 +88,11 @@ export const lorebooks = {
     unusedDepthHint: "Applies when the position is “In the chat”",
     outletName: "Outlet name",
     outletHint: "The entry appears only where a prompt has the outlet macro with this name.",
-    advancedHint: "Matching, chance, timing, chains and groups",
+    advancedHint: "Matching, timing, chains and groups",
     matching: "Matching",
     scanDepth: "Messages to scan",
     scanDepthHint: "Empty follows the lorebook",
+    scanDepthPlaceholder: "Default",
     caseSensitive: "Match upper and lower case",
     matchWholeWords: "Whole words only",
     scanSources: "Also look for keys in",

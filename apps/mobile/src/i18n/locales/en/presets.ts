@@ -16,8 +16,8 @@ export const presets = {
   activate: "Make active",
   activeHint: "Used unless a chat picks another",
   summary: "Temperature {{temperature, number}} · {{contextSize, number}} context",
-  blockCount_one: "{{count, number}} block",
-  blockCount_other: "{{count, number}} blocks",
+  blockCount_one: "{{count, number}}\u00a0block",
+  blockCount_other: "{{count, number}}\u00a0blocks",
   deleteMessage:
     "Regex scripts that came with it are deleted too. Chats that use it switch to the active preset.",
   sheet: { title: "Preset", followActive: "Your active preset", manage: "Manage presets" },
@@ -61,7 +61,7 @@ export const presets = {
   blocks: {
     title: "Prompt blocks · {{enabledCount, number}} of {{total, number}} on",
     search: "Search blocks",
-    showAll: "Show all {{count, number}} blocks",
+    showMore: "Show {{count, number}} more",
     marker: "Filled in by Inkfern",
     atDepth: "Depth {{depth, number}}",
     enabledSwitch: "{{name}} is on",
