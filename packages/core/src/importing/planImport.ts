@@ -27,7 +27,7 @@ export interface ImportPlan {
   scan: ImportScan;
   items: PlannedItem[];
   /** The characters that a chat can belong to: the included ones, then the library's. */
-  characters: { id: string; name: string; avatarId?: string | null }[];
+  characters: { id: string; name: string; avatarId?: string | null; candidate?: ImportCandidate }[];
 }
 
 export function createDefaultChoices({ candidates }: ImportScan): ImportChoices {
@@ -85,9 +85,10 @@ export function planImport(
     .map(({ candidate, names: [name = ""] }) => ({
       id: candidate.id,
       name,
-      promptName: candidate.names[0] ?? null
+      promptName: candidate.names[0] ?? null,
+      candidate
     }));
-  const characters = [...imported, ...libraryNames.character];
+  const characters: ImportPlan["characters"] = [...imported, ...libraryNames.character];
   const byId = new Map(characters.map(character => [character.id, character]));
   // Later pairs win: the first card of this import, then an exact name, then a suffixed one.
   const byName = new Map(

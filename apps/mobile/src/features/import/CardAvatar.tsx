@@ -6,7 +6,7 @@ import { Avatar } from "../../components";
 import { defineAccountSingleton, useAccountScope } from "../../session";
 import { useTheme } from "../../styles/theme";
 
-const AVATAR_SIZE = 44;
+export const AVATAR_SIZE = 44;
 const SCRATCH_NAMESPACE = "preview";
 
 const getThumbnailLoader = defineAccountSingleton(({ services }) =>

@@ -3,6 +3,8 @@ import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, type SheetProps } from "../../components";
 import { PickerSheet, sortByName } from "../../components/library";
+import { AVATAR_SIZE } from "./CardAvatar";
+import { ItemPicture } from "./itemRows";
 
 type PickableCharacter = ImportPlan["characters"][number];
 
@@ -21,10 +23,14 @@ export function CharacterPickerSheet(props: CharacterPickerSheetProps): ReactEle
   const { t } = useTranslation("importing");
   const choices = useMemo(
     () =>
-      sortByName(characters).map(({ id, name, avatarId }) => ({
+      sortByName(characters).map(({ id, name, avatarId, candidate }) => ({
         value: id,
         title: name,
-        leading: <Avatar name={name} avatarId={avatarId} size={36} />
+        leading: candidate ? (
+          <ItemPicture candidate={candidate} />
+        ) : (
+          <Avatar name={name} avatarId={avatarId} size={AVATAR_SIZE} />
+        )
       })),
     [characters]
   );

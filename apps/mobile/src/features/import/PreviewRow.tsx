@@ -2,7 +2,8 @@ import type { PlannedItem } from "@inkfern/core/importing";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ChoiceItem, IconButton, SettingsItem } from "../../components";
+import { Button, ChoiceItem, SettingsItem } from "../../components";
+import { useTheme } from "../../styles/theme";
 import { describeDetails, getPlannedTitle, listNotices } from "./describeItem";
 import { ItemPicture } from "./itemRows";
 
@@ -14,6 +15,7 @@ interface PreviewRowProps {
 
 export function PreviewRow({ item, onToggle, onChooseCharacter }: PreviewRowProps): ReactElement {
   const { t } = useTranslation("importing");
+  const { tw } = useTheme();
   const { candidate, character, isIncluded } = item;
   const isChat = candidate.details.kind === "chat";
   const title = getPlannedTitle(item);
@@ -27,21 +29,25 @@ export function PreviewRow({ item, onToggle, onChooseCharacter }: PreviewRowProp
   if (isChat && !character) {
     return <SettingsItem {...rowProps} onPress={() => onChooseCharacter(item)} />;
   }
-  const changeButton = isChat && (
-    <IconButton
-      icon={UserRoundSearch}
-      variant="muted"
-      label={t("chat.changeCharacter", { name: title })}
-      onPress={() => onChooseCharacter(item)}
-    />
-  );
   return (
-    <ChoiceItem
-      {...rowProps}
-      role="checkbox"
-      isSelected={isIncluded}
-      accessory={changeButton}
-      onPress={() => onToggle(item)}
-    />
+    <>
+      <ChoiceItem
+        {...rowProps}
+        role="checkbox"
+        isSelected={isIncluded}
+        onPress={() => onToggle(item)}
+      />
+      {isChat && (
+        <Button
+          variant="raised"
+          size="chip"
+          icon={UserRoundSearch}
+          label={t("chat.changeCharacter")}
+          aria-label={t("chat.changeCharacterOf", { name: title })}
+          onPress={() => onChooseCharacter(item)}
+          style={tw`mb-2.5 ml-14.5 mr-3.5 self-start`}
+        />
+      )}
+    </>
   );
 }

@@ -4,7 +4,7 @@ export const importing = {
   empty: {
     title: "Bring your library",
     message:
-      "Choose cards, World Info, personas, presets, regex scripts, quick replies, chats or a backup zip. Your originals aren’t changed.",
+      "Choose cards, World Info, personas, presets, regex scripts, quick replies, chats or a backup zip.",
     choose: "Choose files"
   },
   progress: {
@@ -70,7 +70,8 @@ export const importing = {
     unknownTitle: "Chat",
     needsCharacter: "Choose a character for this chat",
     createsCharacter: "Also creates a blank character",
-    changeCharacter: "Change the character of {{name}}",
+    changeCharacter: "Change character",
+    changeCharacterOf: "Change character of {{name}}",
     sheetTitle: "Who is this chat with?",
     noCharacters: "You have no characters yet.",
     create: "Create “{{name}}”"
@@ -78,8 +79,8 @@ export const importing = {
   warnings: {
     renamed_one: "Name already used, so it’s renamed",
     renamed_other: "{{count, number}} names already used, so they’re renamed",
-    valueClamped: "{{field}} is {{original, number}} in the file; Inkfern uses {{value, number}}",
-    credentialsRemoved: "Passwords and proxy addresses are removed",
+    valueClamped: "{{field}} {{original, number}} is used as {{value, number}}",
+    credentialsRemoved: "Passwords and proxies are removed",
     sectionsNotApplied: "Templates for text completion are kept, but not used",
     linesSkipped_one: "{{count, number}} line skipped",
     linesSkipped_other: "{{count, number}} lines skipped",
