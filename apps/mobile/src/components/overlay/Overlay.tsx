@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { createStore } from "zustand";
 
@@ -41,6 +41,9 @@ function PortalOverlay({
   children
 }: OverlayProps): ReactElement {
   const requestClose = useEffectEvent(onRequestClose);
+  // The host renders all portals as one array. Without a key, removing one shifts the next into
+  // its component state.
+  const portalKey = useId();
 
   useEffect(() => {
     if (isClosing) return;
@@ -59,6 +62,7 @@ function PortalOverlay({
   return (
     <Portal>
       <View
+        key={portalKey}
         aria-hidden={isClosing}
         onAccessibilityEscape={onRequestClose}
         style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? "none" : "auto" }]}
