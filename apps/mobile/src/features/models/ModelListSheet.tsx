@@ -1,7 +1,6 @@
 import { listProviderModels, type ProviderConnection } from "@inkfern/core/providers";
-import type { Loadable } from "@inkfern/core/storage";
 import PenLine from "lucide-react-native/icons/pen-line";
-import { useEffect, useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
@@ -13,6 +12,7 @@ import {
   SkeletonRows
 } from "../../components";
 import { filterByQuery } from "../../components/library";
+import { useAsyncValue } from "../../hooks";
 import { ProviderErrorBanner } from "./ProviderErrorBanner";
 
 /** A sheet does not virtualize its rows, and OpenRouter lists hundreds of models. */
@@ -59,29 +59,16 @@ function ModelChoices(props: ModelChoiceProps & { models: string[] }): ReactElem
 function ModelList(props: ModelChoiceProps & { connection: ProviderConnection }): ReactElement {
   const { connection, ...choiceProps } = props;
   const { t } = useTranslation();
-  const [models, setModels] = useState<Loadable<string[]>>({ status: "loading" });
-  const isLoading = models.status === "loading";
-
-  useEffect(() => {
-    if (!isLoading) return;
-    const controller = new AbortController();
-    listProviderModels(connection, controller.signal).then(
-      value => setModels({ status: "ready", value }),
-      (error: unknown) => !controller.signal.aborted && setModels({ status: "error", error })
-    );
-    return () => controller.abort();
-  }, [connection, isLoading]);
+  const models = useAsyncValue(
+    useCallback(signal => listProviderModels(connection, signal), [connection])
+  );
 
   if (models.status === "loading") return <SkeletonRows rowCount={4} />;
   if (models.status === "ready") return <ModelChoices models={models.value} {...choiceProps} />;
   return (
     <>
       <ProviderErrorBanner error={models.error} />
-      <Button
-        variant="soft"
-        label={t("actions.retry")}
-        onPress={() => setModels({ status: "loading" })}
-      />
+      <Button variant="soft" label={t("actions.retry")} onPress={models.reload} />
     </>
   );
 }

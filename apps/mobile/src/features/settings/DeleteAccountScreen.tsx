@@ -16,6 +16,7 @@ import {
 } from "../../components";
 import { useAction, useIsOnline } from "../../hooks";
 import { useAccount, useSessionStore } from "../../session";
+import { ExportAllItem } from "../import";
 import { FactItem } from "./FactItem";
 
 const CONSEQUENCES = [
@@ -59,6 +60,7 @@ export function DeleteAccountScreen(): ReactElement {
           label={t("deletion.beforeYouGo")}
           hint={t(shouldEraseDevice ? "deletion.eraseOnHint" : "deletion.eraseOffHint")}
         >
+          <ExportAllItem />
           <SwitchItem
             icon={Eraser}
             tone="danger"

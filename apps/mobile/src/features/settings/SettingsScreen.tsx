@@ -22,6 +22,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { useSessionStore } from "../../session";
 import { useTheme } from "../../styles/theme";
 import { APPEARANCES, useAppearance } from "../../styles/ThemeProvider";
+import { ExportAllItem } from "../import";
 import { AccountCard } from "./AccountCard";
 import { RoleplayGroup } from "./RoleplayGroup";
 
@@ -73,6 +74,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
         <AccountCard />
         <RoleplayGroup />
         <SettingsGroup label={t("yourData")}>
+          <ExportAllItem />
           <SettingsItem
             icon={Shield}
             title={t("privacy.title")}

@@ -1,8 +1,9 @@
 import type { Wallet } from "@inkfern/core/api";
 import { StoreUnavailableError } from "@inkfern/core/platform";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Crown from "lucide-react-native/icons/crown";
 import Store from "lucide-react-native/icons/store";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
@@ -54,7 +55,9 @@ export function StoreSection({ wallet }: { wallet: Wallet }): ReactElement {
   const { t } = useTranslation(["wallet", "common"]);
   const { tw, colors } = useTheme();
   const { offers, reloadOffers } = useOffers();
-  const { activeProductId, notice, ...actions } = useStore(getPurchaseStore(useAccountScope()));
+  const { activeProductId, notice, dismissFailure, ...actions } = useStore(
+    getPurchaseStore(useAccountScope())
+  );
   const purchase = useAction(actions.purchaseProduct, showStoreError);
   const completion = useAction(actions.completePurchases, showStoreError);
   const restoration = useAction(actions.restorePurchases, showStoreError);
@@ -62,6 +65,8 @@ export function StoreSection({ wallet }: { wallet: Wallet }): ReactElement {
   const isPro = hasProPlan(wallet);
   const proOffer = getLoadedValue(offers)?.find(({ kind }) => kind === "pro");
   const priceHint = proOffer && t("pro.price", { price: proOffer.displayPrice });
+
+  useEffect(() => dismissFailure, [dismissFailure]);
 
   return (
     <>
@@ -80,8 +85,8 @@ export function StoreSection({ wallet }: { wallet: Wallet }): ReactElement {
         <SettingsItem
           icon={Crown}
           title={t("pro.title")}
+          badge={isPro && <Badge tone="gem" label={t("pro.active")} />}
           subtitle={t("pro.benefits")}
-          trailing={isPro && <Badge tone="gem" label={describePlan(wallet)} />}
           accessory={
             !isPro && (
               <Button
@@ -95,6 +100,7 @@ export function StoreSection({ wallet }: { wallet: Wallet }): ReactElement {
             )
           }
         />
+        {isPro && <SettingsItem icon={CalendarCheck} title={describePlan(wallet)} />}
         <SettingsItem
           title={t("restore.action")}
           titleColor="accent"

@@ -1,5 +1,6 @@
 import type { Product } from "@inkfern/core/api";
 import { PurchaseRecorder, type PurchaseOutcome } from "@inkfern/core/billing";
+import { AccessibilityInfo } from "react-native";
 import { createStore } from "zustand";
 import { showToast } from "../../components";
 import { i18next } from "../../i18n";
@@ -17,6 +18,8 @@ interface PurchaseState {
   /** Credits the payments that were interrupted, approved later or renewed. */
   completePurchases: () => Promise<void>;
   restorePurchases: () => Promise<void>;
+  /** Clears a "failed" notice. The other notices concern a payment, so they stay. */
+  dismissFailure: () => void;
 }
 
 export const getPurchaseStore = defineAccountSingleton(scope => {
@@ -35,6 +38,12 @@ export const getPurchaseStore = defineAccountSingleton(scope => {
     showToast(message);
   }
 
+  /** Shows no toast, which would cover the balance while it counts up. */
+  function announceGems(count: number): void {
+    services.haptics.trigger("success");
+    AccessibilityInfo.announceForAccessibility(i18next.t("wallet:purchase.gemsAdded", { count }));
+  }
+
   return createStore<PurchaseState>()((setState, getState) => ({
     async purchaseProduct({ id, gems }) {
       if (getState().activeProductId) return;
@@ -44,8 +53,12 @@ export const getPurchaseStore = defineAccountSingleton(scope => {
         .finally(() => setState({ activeProductId: undefined }));
       if (outcome === "cancelled") showToast(i18next.t("wallet:purchase.cancelled"));
       else if (outcome !== "credited") setState({ notice: outcome });
-      else if (gems) announceSuccess(i18next.t("wallet:purchase.gemsAdded", { count: gems }));
+      else if (gems) announceGems(gems);
       else announceSuccess(i18next.t("wallet:purchase.proStarted"));
+    },
+
+    dismissFailure() {
+      if (getState().notice === "failed") setState({ notice: undefined });
     },
 
     async completePurchases() {

@@ -1,5 +1,6 @@
 import { BackendError } from "@inkfern/core/api";
 import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
 import { showToast } from "../../components";
 import { useAction, type Action } from "../../hooks";
 import { useAccountScope } from "../../session";
@@ -14,7 +15,8 @@ export function useDailyClaim(): Action<[]> {
       const wallet = await scope.backend.claimDailyGems();
       walletResource.set(wallet);
       scope.services.haptics.trigger("success");
-      showToast(t("claim.claimed", { count: wallet.dailyGems }));
+      // A toast would cover the balance, which counts up.
+      AccessibilityInfo.announceForAccessibility(t("claim.claimed", { count: wallet.dailyGems }));
     } catch (error) {
       if (!(error instanceof BackendError && error.code === "already_claimed")) throw error;
       showToast(t("claim.refused"), { tone: "warning" });

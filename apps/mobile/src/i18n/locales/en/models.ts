@@ -49,7 +49,7 @@ export const models = {
     secretPlaceholder: "Paste your key",
     secretOptionalPlaceholder: "Only if your server needs one",
     secretMask: "••••••••••••••••",
-    secretHint: "Stored securely on this device and sent only to the base URL.",
+    secretHint: "Kept on this device, and sent only to the base URL.",
     secretKeptHint: "Your saved key is hidden. Leave this empty to keep it.",
     secretDroppedHint:
       "The address changed, so your saved key won’t be sent there. Enter it again.",

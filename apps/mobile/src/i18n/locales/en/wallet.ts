@@ -30,13 +30,14 @@ export const wallet = {
     refused: "You’ve already claimed today’s gems.",
     nextInHours: "Next claim in {{hours}} h {{minutes}} min",
     nextInMinutes: "Next claim in {{minutes}} min",
-    replacementNote: "Daily gems are spent first. A new claim replaces any you have left."
+    replacementNote: "Each claim replaces any daily gems you have left."
   },
   packs: { title: "Gem packs", buy: "Buy {{count, number}} gems for {{price}}" },
   pro: {
     title: "Inkfern Pro",
     benefits: "30 daily gems, your own keys, vector memory, cloud sync",
-    price: "Pro is {{price}} a month and renews until you cancel it in your app store.",
+    price: "Pro is {{price}} a month and renews until you cancel.",
+    active: "ACTIVE",
     until: "Pro until {{date}}",
     manage: "Manage or cancel a subscription in your app store. Your gems stay yours."
   },
@@ -76,7 +77,7 @@ export const wallet = {
   history: {
     title: "History",
     emptyTitle: "Nothing here yet",
-    emptyMessage: "Gems you claim, buy and spend will show up here.",
+    emptyMessage: "Gems you get and spend show up here.",
     showEarlier: "Show earlier",
     withModel: "{{label}} · {{modelName}}",
     reasons: {
