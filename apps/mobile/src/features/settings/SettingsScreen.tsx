@@ -23,6 +23,7 @@ import { useSessionStore } from "../../session";
 import { useTheme } from "../../styles/theme";
 import { APPEARANCES, useAppearance } from "../../styles/ThemeProvider";
 import { ExportAllItem } from "../import";
+import { CloudSyncItem } from "../sync";
 import { AccountCard } from "./AccountCard";
 import { RoleplayGroup } from "./RoleplayGroup";
 
@@ -74,6 +75,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
         <AccountCard />
         <RoleplayGroup />
         <SettingsGroup label={t("yourData")}>
+          <CloudSyncItem />
           <ExportAllItem />
           <SettingsItem
             icon={Shield}

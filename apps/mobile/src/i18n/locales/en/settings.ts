@@ -93,7 +93,7 @@ export const settings = {
     sync: {
       title: "Only if you turn on cloud sync",
       message:
-        "Your characters, pictures, chats, lorebooks, personas, presets, scripts and quick replies are stored on our server, without end-to-end encryption. Drafts and keys aren’t. You can delete the cloud copy at any time."
+        "Your characters, pictures, chats, lorebooks, personas, presets, scripts and quick replies are stored on our server, without end-to-end encryption. Drafts and keys aren’t. The cloud copy stays until you delete it, which you can do at any time."
     },
     images: {
       title: "When you tap a picture in a message",
