@@ -1,5 +1,6 @@
 """Gunicorn settings. `WEB_CONCURRENCY` and `PORT` select the worker count and the port."""
 
+import gc
 import os
 
 worker_class = "gevent"
@@ -11,3 +12,8 @@ keepalive = 75
 # Lets replies in progress finish during a restart.
 graceful_timeout = 60
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exempt the loaded modules from garbage collection, which pauses every stream of a worker."""
+    gc.freeze()

@@ -1,14 +1,20 @@
 """The declarative base class and the PostgreSQL engine."""
 
 import enum
+import time
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+import psycopg
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, event, make_url
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# Shorter than a restart of PostgreSQL.
+PING_AFTER_IDLE_SECONDS = 0.5
 
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -39,13 +45,32 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def register_idle_ping(engine: Engine) -> None:
+    """Like `pool_pre_ping`, but without its round trip for a connection that was just in use."""
+
+    @event.listens_for(engine, "checkin")
+    def record_checkin_time(_connection: object, entry: ConnectionPoolEntry) -> None:
+        entry.info["checkin_time"] = time.monotonic()
+
+    @event.listens_for(engine, "checkout")
+    def ping_connection(connection: Any, entry: ConnectionPoolEntry, _proxy: object) -> None:
+        now = time.monotonic()
+        if now - entry.info.get("checkin_time", now) > PING_AFTER_IDLE_SECONDS:
+            try:
+                engine.dialect.do_ping(connection)
+            except psycopg.Error as error:
+                raise InvalidatePoolError from error
+
+
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
-    return create_engine(
+    engine = create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+    register_idle_ping(engine)
+    return engine

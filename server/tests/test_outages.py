@@ -3,6 +3,7 @@ import pytest
 from sqlalchemy import make_url, text
 
 from dev.database import connect_to_maintenance_database
+from inkfern.database import PING_AFTER_IDLE_SECONDS
 from tests.support.client import UserClient, build_completion, get_error, parse_events, wait_until
 from tests.support.servers import reserve_closed_port
 
@@ -61,5 +62,6 @@ def test_server_recovers_from_terminated_database_connections(base_settings, fun
             ),
             {"name": make_url(database_url).database},
         )
+    gevent.sleep(PING_AFTER_IDLE_SECONDS)
 
     assert funded_user.get_balances() == (10, 0)

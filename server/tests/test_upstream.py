@@ -1,14 +1,14 @@
 """The wire formats of OpenAI-compatible providers."""
 
 import json
+from contextlib import contextmanager
 
-import httpx
 import pytest
 from flask import Flask, Response, request
 
 from dev.settings import DevSettings
 from inkfern.completion.schemas import ModelId
-from inkfern.completion.upstream import UpstreamClient, UpstreamError, parse_stream
+from inkfern.completion.upstream import UpstreamClient, UpstreamError
 from inkfern.completion.upstream_request import Prompt, build_request_body
 from tests.support.servers import serve_application
 
@@ -23,10 +23,21 @@ def format_chunk(content, finish_reason=None):
     return f"data: {json.dumps({'choices': [choice]}, ensure_ascii=False)}\n\n"
 
 
+@contextmanager
+def connect_to_provider(complete_chat):
+    provider = Flask(__name__)
+    provider.post("/chat/completions")(complete_chat)
+    with serve_application(provider) as base_url:
+        yield UpstreamClient(DevSettings(_env_file=None, upstream_base_url=base_url))
+
+
+def read_events(client):
+    return [event.model_dump() for event in client.stream_events(PROMPT)]
+
+
 def parse_bytewise(stream_text):
-    chunks = (bytes([byte]) for byte in stream_text.encode())
-    response = httpx.Response(200, headers={"Content-Type": "text/event-stream"}, content=chunks)
-    return [event.model_dump() for event in parse_stream(response)]
+    with connect_to_provider(lambda: (bytes([byte]) for byte in stream_text.encode())) as client:
+        return read_events(client)
 
 
 TEXT_CHUNK = format_chunk(TEXT_EVENT["text"])
@@ -85,17 +96,28 @@ def test_body_has_only_the_options_of_its_provider(base_url, expected_options):
 
 @pytest.mark.parametrize("rejected_name", ["temperature", "max_tokens"])
 def test_rejected_parameter_is_retried_without_it(rejected_name):
-    provider = Flask(__name__)
-
-    @provider.post("/chat/completions")
     def complete_chat():
         if rejected_name in request.json:
             return {"error": {"message": f"Unsupported parameter: {rejected_name}"}}, 400
         assert request.json.keys() & {"max_tokens", "max_completion_tokens"}
         return Response(TEXT_CHUNK + DONE, mimetype="text/event-stream")
 
-    with serve_application(provider) as base_url:
-        client = UpstreamClient(DevSettings(_env_file=None, upstream_base_url=base_url))
-        events = [event.model_dump() for event in client.stream_events(PROMPT)]
+    with connect_to_provider(complete_chat) as client:
+        assert read_events(client) == [TEXT_EVENT, DONE_EVENT]
 
-    assert events == [TEXT_EVENT, DONE_EVENT]
+
+def test_connection_is_reused_while_other_streams_are_open():
+    client_ports = []
+
+    def complete_chat():
+        client_ports.append(request.environ["REMOTE_PORT"])
+        return iter([TEXT_CHUNK, DONE])
+
+    with connect_to_provider(complete_chat) as client:
+        open_streams = [client.stream_events(PROMPT) for _ in range(10)]
+        for stream in open_streams:
+            next(stream)
+        read_events(client)
+        read_events(client)
+
+    assert client_ports[-1] == client_ports[-2]

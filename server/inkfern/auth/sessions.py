@@ -2,18 +2,23 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, select
+from pydantic import SecretStr
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from inkfern.account.models import User
 from inkfern.auth.models import AuthSession
 from inkfern.errors import ApiError, ErrorCode
 from inkfern.services import Services
+
+TOKEN_CACHE_SIZE = 10_000
+SELECT_SESSION_USER = select(User).join(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 @dataclass(frozen=True)
@@ -36,13 +41,19 @@ def create_session_token(services: Services, session: Session, user: User) -> st
     return token
 
 
+@lru_cache(TOKEN_CACHE_SIZE)
+def decode_session_id(token: str, _secret_key: SecretStr) -> UUID:
+    """Tokens do not expire, so the result depends only on `token` and the key that signed it."""
+    return UUID(decode_token(token)["sub"])
+
+
 def authenticate_token(services: Services, token: str) -> Identity:
     try:
-        session_id = UUID(decode_token(token)["sub"])
+        session_id = decode_session_id(token, services.settings.secret_key)
     except (JWTExtendedException, PyJWTError, ValueError) as error:
         raise create_unauthorized_error() from error
     with services.autocommit_database() as session:
-        user = session.scalar(select(User).join(AuthSession).where(AuthSession.id == session_id))
+        user = session.scalar(SELECT_SESSION_USER, {"id": session_id})
     if user is None or user.is_purge_due(services.get_time()):
         raise create_unauthorized_error()
     return Identity(session_id, user)

@@ -1,21 +1,25 @@
 """The client of the OpenAI-compatible upstream. Prompts and responses are never logged."""
 
+import ssl
 from collections.abc import Iterator
 from contextlib import closing
-from typing import Any
+from http import HTTPStatus
+from io import TextIOWrapper
+from typing import IO, Any, cast
 
-import httpx
-from httpx_sse import EventSource
 from pydantic import BaseModel, ValidationError
+from urllib3 import BaseHTTPResponse, PoolManager, Retry, Timeout
+from urllib3.exceptions import HTTPError, MaxRetryError
 
 from inkfern.completion.schemas import DoneEvent, FinishReason, ReasoningEvent, TextEvent
 from inkfern.completion.upstream_request import Prompt, build_request_body, revise_rejected_body
 from inkfern.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 10
-# Each stream occupies a connection; gunicorn's `worker_connections` bounds their number.
-# httpx polls every idle connection under its pool lock, so only a few are kept.
-POOL_LIMITS = httpx.Limits(max_connections=None, max_keepalive_connections=4)
+# The pool does not limit open streams; gunicorn's `worker_connections` does.
+MAX_IDLE_CONNECTIONS = 1000
+# The upstream can close an idle connection just as a request reuses it.
+STALE_CONNECTION_RETRY = Retry(total=1, allowed_methods=None, respect_retry_after_header=False)
 PARAMETER_ERROR_STATUSES = {400, 422}
 FAILED_FINISH_REASONS = {"error", "insufficient_system_resource"}
 FINISH_REASONS = {
@@ -68,16 +72,21 @@ def parse_choice(data: str) -> Choice:
     return choice
 
 
-def parse_stream(response: httpx.Response) -> Iterator[UpstreamEvent]:
+def read_data_fields(response: BaseHTTPResponse) -> Iterator[str]:
+    """Yield the `data` lines of an event stream. Providers write one per event."""
+    response.auto_close = False  # type: ignore[attr-defined]  # As urllib3 requires for `io`.
+    for line in TextIOWrapper(cast(IO[bytes], response), encoding="utf-8", errors="replace"):
+        if line.startswith("data:") and (data := line.removeprefix("data:").strip()):
+            yield data
+
+
+def parse_stream(messages: Iterator[str]) -> Iterator[UpstreamEvent]:
     finish_reason = None
-    messages = EventSource(response).iter_sse()
     for message in messages:
-        if message.data == "[DONE]":
+        if message == "[DONE]":
             finish_reason = finish_reason or FinishReason.COMPLETE
             break
-        if not message.data:
-            continue
-        choice = parse_choice(message.data)
+        choice = parse_choice(message)
         delta = choice.delta or Delta()
         if reasoning := delta.reasoning or delta.reasoning_content:
             yield ReasoningEvent(type="reasoning", text=reasoning)
@@ -99,13 +108,16 @@ class UpstreamClient:
     def __init__(self, settings: Settings) -> None:
         self.open_stream_count = 0
         self._settings = settings
-        self._client = httpx.Client(
-            base_url=settings.upstream_base_url,
+        self._url = f"{settings.upstream_base_url.rstrip('/')}/chat/completions"
+        self._pool = PoolManager(
+            maxsize=MAX_IDLE_CONNECTIONS,
             headers={"Authorization": f"Bearer {settings.upstream_api_key.get_secret_value()}"},
-            timeout=httpx.Timeout(
-                settings.upstream_timeout_seconds, connect=CONNECT_TIMEOUT_SECONDS
+            timeout=Timeout(
+                connect=CONNECT_TIMEOUT_SECONDS, read=settings.upstream_timeout_seconds
             ),
-            limits=POOL_LIMITS,
+            retries=STALE_CONNECTION_RETRY,
+            # Without a shared context, each connection would load the CA certificates again.
+            ssl_context=ssl.create_default_context(),
         )
 
     def stream_events(self, prompt: Prompt) -> Iterator[UpstreamEvent]:
@@ -113,25 +125,25 @@ class UpstreamClient:
         self.open_stream_count += 1
         try:
             with closing(self._open_stream(prompt)) as response:
-                if not response.is_success:
-                    raise UpstreamError(f"The response status is {response.status_code}.")
-                yield from parse_stream(response)
-        except httpx.HTTPError as error:
-            raise UpstreamError(f"The request failed with {type(error).__name__}.") from error
+                if response.status != HTTPStatus.OK:
+                    raise UpstreamError(f"The response status is {response.status}.")
+                yield from parse_stream(read_data_fields(response))
+        except HTTPError as error:
+            cause = error.reason if isinstance(error, MaxRetryError) else error
+            raise UpstreamError(f"The request failed with {type(cause).__name__}.") from error
         finally:
             self.open_stream_count -= 1
 
-    def _open_stream(self, prompt: Prompt) -> httpx.Response:
+    def _open_stream(self, prompt: Prompt) -> BaseHTTPResponse:
         """Retry once if the upstream rejects a parameter that the request can do without."""
         body = build_request_body(self._settings, prompt)
         response = self._send_request(body)
-        if response.status_code not in PARAMETER_ERROR_STATUSES:
+        if response.status not in PARAMETER_ERROR_STATUSES:
             return response
-        with closing(response):
-            response.read()
-        revised_body = revise_rejected_body(body, response.text)
+        revised_body = revise_rejected_body(body, response.data.decode(errors="replace"))
         return response if revised_body == body else self._send_request(revised_body)
 
-    def _send_request(self, body: dict[str, Any]) -> httpx.Response:
-        request = self._client.build_request("POST", "chat/completions", json=body)
-        return self._client.send(request, stream=True)
+    def _send_request(self, body: dict[str, Any]) -> BaseHTTPResponse:
+        return self._pool.request(
+            "POST", self._url, json=body, redirect=False, preload_content=False
+        )

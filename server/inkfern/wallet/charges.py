@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Row, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -28,6 +28,18 @@ REFUND_REASONS = {
     LedgerReason.CHARACTER: LedgerReason.CHARACTER_REFUND,
 }
 
+# Built once, because every reply runs them.
+INSERT_REQUEST = insert(BilledRequest).on_conflict_do_nothing().returning(BilledRequest.request_id)
+UPDATE_PENDING_REQUEST = (
+    update(BilledRequest)
+    .filter_by(
+        user_id=bindparam("owner_id"),
+        request_id=bindparam("pending_id"),
+        status=RequestStatus.PENDING,
+    )
+    .returning(BilledRequest.daily_gems, BilledRequest.purchased_gems)
+)
+
 
 @dataclass(frozen=True)
 class Charge:
@@ -46,31 +58,23 @@ def insert_request(
     purchased_gems: int = 0,
 ) -> bool:
     """Return false if the user has already used `request_id`."""
-    statement = insert(BilledRequest).values(
-        user_id=transaction.user.id,
-        request_id=request_id,
-        status=status,
-        daily_gems=daily_gems,
-        purchased_gems=purchased_gems,
-        created_at=transaction.now,
-    )
-    inserted_id = transaction.session.scalar(
-        statement.on_conflict_do_nothing().returning(BilledRequest.request_id)
-    )
-    return inserted_id is not None
+    values = {
+        "user_id": transaction.user.id,
+        "request_id": request_id,
+        "status": status,
+        "daily_gems": daily_gems,
+        "purchased_gems": purchased_gems,
+        "created_at": transaction.now,
+    }
+    return transaction.session.connection().scalar(INSERT_REQUEST, values) is not None
 
 
 def finish_pending_request(
     session: Session, user_id: UUID, request_id: str, status: RequestStatus
-) -> BilledRequest | None:
-    """The conditional update lets only one of several concurrent callers receive the row."""
-    return session.scalar(
-        update(BilledRequest)
-        .filter_by(user_id=user_id, request_id=request_id, status=RequestStatus.PENDING)
-        .values(status=status)
-        .execution_options(synchronize_session=False)
-        .returning(BilledRequest)
-    )
+) -> Row[int, int] | None:
+    """Return the debited `daily_gems` and `purchased_gems` to only one of concurrent callers."""
+    parameters = {"owner_id": user_id, "pending_id": request_id, "status": status}
+    return session.connection().execute(UPDATE_PENDING_REQUEST, parameters).one_or_none()
 
 
 def debit_request(services: Services, charge: Charge) -> None:

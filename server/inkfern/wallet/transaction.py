@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from inkfern.account.models import User
@@ -14,6 +14,9 @@ from inkfern.auth.sessions import create_unauthorized_error
 from inkfern.events import WALLET_CHANGED
 from inkfern.services import Services
 from inkfern.wallet.models import GemLedgerEntry, GemWallet, LedgerKind, LedgerReason
+
+SELECT_WALLET = select(User, GemWallet).join(GemWallet).where(User.id == bindparam("user_id"))
+LOCK_WALLET = SELECT_WALLET.with_for_update(key_share=True)
 
 
 @dataclass
@@ -59,8 +62,8 @@ class WalletTransaction:
 
 
 def load_wallet(session: Session, user_id: UUID, *, lock: bool = False) -> tuple[User, GemWallet]:
-    query = select(User, GemWallet).join(GemWallet).where(User.id == user_id)
-    row = session.execute(query.with_for_update(key_share=True) if lock else query).one_or_none()
+    statement = LOCK_WALLET if lock else SELECT_WALLET
+    row = session.execute(statement, {"user_id": user_id}).one_or_none()
     if row is None:
         raise create_unauthorized_error()
     user, wallet = row
