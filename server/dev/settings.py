@@ -31,6 +31,7 @@ class DevSettings(Settings):
     upstream_standard_model: str = "stand-in-standard"
     upstream_large_model: str = "stand-in-large"
 
+    code_request_limit_per_address: str = RAISED_LIMIT
     code_limit_per_address: str = RAISED_LIMIT
     code_limit_per_client: str = RAISED_LIMIT
     verify_limit_per_client: str = RAISED_LIMIT

@@ -8,6 +8,7 @@ from apiflask import APIBlueprint
 
 from inkfern.account.service import find_user
 from inkfern.billing.service import grant_gems, grant_pro
+from inkfern.schemas import normalize_email
 from inkfern.services import get_services
 from inkfern.wallet.ledger import find_wallet_mismatches
 
@@ -15,8 +16,12 @@ blueprint = APIBlueprint("commands", __name__, cli_group=None, enable_openapi=Fa
 
 
 def get_user_id(email: str) -> UUID:
+    try:
+        address = normalize_email(email.strip())
+    except ValueError as error:
+        raise click.BadParameter(str(error), param_hint="EMAIL") from error
     with get_services().database() as session:
-        user = find_user(session, email.strip().lower())
+        user = find_user(session, address)
     if user is None:
         raise click.ClickException(f"No account has the address {email!r}.")
     return user.id

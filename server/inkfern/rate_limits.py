@@ -11,7 +11,9 @@ from inkfern.auth.guards import get_current_user
 from inkfern.errors import ApiError, ErrorCode, ErrorDetails, render_api_error
 from inkfern.services import Services, get_services
 
-limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
+# When Redis fails, only the first request falls back to memory. Without `swallow_errors`, the
+# concurrent ones and a deduction after the response would raise.
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 
 # Counts per route. Apply it below the decorator that authenticates the request.
 limit_per_user = limiter.limit(

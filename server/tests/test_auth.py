@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 from sqlalchemy import select
 
@@ -43,6 +45,21 @@ def test_addresses_ignore_case_and_surrounding_spaces(api, user):
 
 def test_international_domain_is_stored_in_ascii(api):
     assert UserClient(api.http, "a@straße.test").account["email"] == "a@xn--strae-oqa.test"
+
+
+def test_non_ascii_local_part_is_an_invalid_request(api):
+    response = api.http.post("/auth/code", json={"email": "zoë@inkfern.test"})
+
+    assert list(response.json()["error"]["details"]["fields"]) == ["email"]
+
+
+def test_failed_delivery_keeps_the_previous_code(api, email, monkeypatch):
+    code = request_code(api, email)
+    monkeypatch.setattr(api.services.mailer, "send_code", Mock(side_effect=OSError))
+
+    assert api.http.post("/auth/code", json={"email": email}).status_code == 503
+
+    assert verify_code(api, email, code).status_code == 200
 
 
 def test_code_response_does_not_reveal_an_account(api, user, email):

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from inkfern.wallet.models import GemWallet
+from tests.support.client import UserClient
 
 
 def run_command(api, *arguments):
@@ -19,6 +20,14 @@ def test_grant_pro_sets_the_expiry(api, clock, user):
     run_command(api, "grant-pro", user.email.upper(), "--days", "7")
 
     assert user.get("/account").json()["proExpiresAt"] == clock.format_time(days=7)
+
+
+def test_grant_accepts_an_international_domain_as_the_user_writes_it(api):
+    user = UserClient(api.http, "a@straße.test")
+
+    run_command(api, "grant-gems", user.email, "25")
+
+    assert user.get_balances() == (0, 25)
 
 
 def test_grant_gems_writes_a_ledger_entry(api, user):

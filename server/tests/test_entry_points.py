@@ -3,15 +3,17 @@ import subprocess
 import sys
 
 import pytest
+from pydantic import ValidationError
 
 from dev.accounts import FREE_LOGIN, PRO_LOGIN, seed_test_logins
 from dev.database import SERVER_DIRECTORY
+from dev.settings import DevSettings
 from inkfern.settings import Settings
 from tests.support.client import UserClient
 from tests.support.servers import reserve_closed_port
 
 PRODUCTION_ENVIRONMENT = {
-    "SECRET_KEY": "s" * 32,
+    "SECRET_KEY": "0123456789abcdef" * 4,
     "DATABASE_URL": "postgresql://database.invalid/inkfern",
     "REDIS_URL": "redis://redis.invalid",
     "SMTP_HOST": "smtp.invalid",
@@ -57,11 +59,32 @@ def test_production_loads_no_development_code(run_python):
     assert run_python(["-c", script], PRODUCTION_ENVIRONMENT).stdout == "False False\n"
 
 
-def test_web_origins_are_a_comma_separated_list(monkeypatch):
-    for name, value in PRODUCTION_ENVIRONMENT.items():
+def load_production_settings(monkeypatch, **overrides):
+    for name, value in (PRODUCTION_ENVIRONMENT | overrides).items():
         monkeypatch.setenv(name, value)
+    return Settings(_env_file=None)
 
-    origins = Settings(_env_file=None).web_origins
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"SECRET_KEY": "s" * 64},
+        {"SECRET_KEY": DevSettings.model_fields["secret_key"].default.get_secret_value()},
+        {"DATABASE_URL": "database.invalid/inkfern"},
+        {"WEB_ORIGINS": "*"},
+        {"WEB_ORIGINS": "app.example.com"},
+        {"VERIFY_LIMIT_PER_CLIENT": "60 an hour"},
+        {"SMTP_USERNAME": "inkfern"},
+        {"SMTP_PASSWORD": "password", "SMTP_USERNAME": "inkfern", "SMTP_USE_TLS": "false"},
+    ],
+)
+def test_production_refuses_a_weak_or_malformed_setting(monkeypatch, overrides):
+    with pytest.raises(ValidationError, match=f"(?i){next(iter(overrides))}"):
+        load_production_settings(monkeypatch, **overrides)
+
+
+def test_web_origins_are_a_comma_separated_list(monkeypatch):
+    origins = load_production_settings(monkeypatch).web_origins
 
     assert origins == ["https://app.example.com", "https://beta.example.com"]
 

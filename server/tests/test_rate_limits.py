@@ -1,8 +1,9 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 
-from tests.support.client import UserClient, create_email, get_error
+from tests.support.client import UserClient, create_email, get_error, run_concurrently
 
 
 @pytest.fixture
@@ -31,6 +32,23 @@ def test_code_limit_per_address_ignores_case_and_reports_the_delay(create_limite
     assert 3500 < retry_after_seconds <= 3601
     assert response.headers["Retry-After"] == str(retry_after_seconds)
     assert request_code(api).status_code == 202
+
+
+def test_failed_delivery_does_not_count_as_a_sent_code(create_limited_api):
+    mailer = Mock(send_code=Mock(side_effect=[OSError, None]))
+    api = create_limited_api(mailer=mailer, code_limit_per_address="1 per hour")
+    email = create_email()
+
+    assert [request_code(api, email).status_code for _ in range(3)] == [503, 202, 429]
+
+
+def test_concurrent_requests_send_one_code(create_limited_api):
+    api = create_limited_api(code_request_limit_per_address="1 per 30 seconds")
+    email = create_email()
+
+    statuses = run_concurrently(lambda: request_code(api, email).status_code, 3)
+
+    assert sorted(statuses) == [202, 429, 429]
 
 
 @pytest.mark.parametrize(("proxy_count", "expected_status"), [(0, 429), (1, 202)])

@@ -184,3 +184,9 @@ def test_lone_surrogate_and_nul_in_a_message_are_relayed(model, funded_user):
 
     (upstream_request,) = model.find_requests(body["requestId"])
     assert upstream_request["body"]["messages"][0]["content"] == "a?\x00b"
+
+
+def test_empty_messages_count_toward_the_context_limit(funded_user):
+    response = funded_user.complete_chat(messages=[{"role": "user", "content": ""}] * 5000)
+
+    assert get_error(response) == (400, "context_too_large")

@@ -26,7 +26,13 @@ def hash_code(services: Services, email: str, code: str) -> str:
 
 
 def issue_code(services: Services, email: str) -> None:
+    """Store the code after sending it, so that a failed delivery keeps the previous one valid."""
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+    try:
+        services.mailer.send_code(email, code, CODE_LIFETIME)
+    except OSError as error:
+        logger.error("Cannot send a sign-in code: %s", type(error).__name__)
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The code could not be sent.") from error
     values = {
         "code_hash": hash_code(services, email, code),
         "failed_attempt_count": 0,
@@ -38,11 +44,6 @@ def issue_code(services: Services, email: str) -> None:
             .values(email=email, **values)
             .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
         )
-    try:
-        services.mailer.send_code(email, code, CODE_LIFETIME)
-    except OSError as error:
-        logger.error("Cannot send a sign-in code: %s", type(error).__name__)
-        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The code could not be sent.") from error
 
 
 def redeem_code(services: Services, email: str, code: str) -> None:

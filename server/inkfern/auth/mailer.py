@@ -11,7 +11,6 @@ from flask_mail import Connection, Mail, Message
 from inkfern.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 15
-IMPLICIT_TLS_PORT = 465
 
 
 class Mailer(Protocol):
@@ -20,15 +19,14 @@ class Mailer(Protocol):
 
 
 def configure_mail(app: Flask, settings: Settings) -> None:
-    uses_implicit_tls = settings.smtp_port == IMPLICIT_TLS_PORT
     password = settings.smtp_password
     app.config.update(
         MAIL_SERVER=settings.smtp_host,
         MAIL_PORT=settings.smtp_port,
         MAIL_USERNAME=settings.smtp_username,
         MAIL_PASSWORD=password.get_secret_value() if password else None,
-        MAIL_USE_SSL=uses_implicit_tls,
-        MAIL_USE_TLS=settings.smtp_use_tls and not uses_implicit_tls,
+        MAIL_USE_SSL=settings.uses_implicit_smtp_tls,
+        MAIL_USE_TLS=settings.smtp_use_tls and not settings.uses_implicit_smtp_tls,
         MAIL_DEFAULT_SENDER=settings.smtp_sender,
     )
     Mail(app)

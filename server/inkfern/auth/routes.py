@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from apiflask import APIBlueprint, EmptySchema
 from flask import request
 
@@ -22,7 +24,15 @@ def get_requested_email() -> str:
 @blueprint.input(CodeRequest, arg_name="body")
 @blueprint.output(CodeResponse, status_code=202)
 @limiter.limit(lambda: get_services().settings.code_limit_per_client)
-@limiter.limit(lambda: get_services().settings.code_limit_per_address, key_func=get_requested_email)
+@limiter.limit(
+    lambda: get_services().settings.code_request_limit_per_address, key_func=get_requested_email
+)
+@limiter.limit(
+    lambda: get_services().settings.code_limit_per_address,
+    key_func=get_requested_email,
+    # Retries during an SMTP outage must not lock the address out afterwards.
+    deduct_when=lambda response: response.status_code == HTTPStatus.ACCEPTED,
+)
 def request_code(body: CodeRequest) -> CodeResponse:
     """E-mail a sign-in code. The response is the same whether or not the account exists."""
     issue_code(get_services(), body.email)

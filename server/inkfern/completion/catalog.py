@@ -7,6 +7,7 @@ from inkfern.completion.schemas import ModelCatalog, ModelId, OfficialModel
 from inkfern.errors import ApiError, ErrorCode
 
 BYTES_PER_TOKEN = 3.35
+MESSAGE_OVERHEAD_TOKENS = 4
 # The app trims to the published limit before it adds separators between merged messages.
 TOKEN_LIMIT_TOLERANCE = 1.05
 
@@ -37,8 +38,9 @@ CATALOG = ModelCatalog(
 MODELS = {model.id: model for model in CATALOG.models}
 
 
-def check_token_limit(texts: Iterable[str], token_limit: int) -> None:
+def check_token_limit(texts: Iterable[str], token_limit: int, message_count: int = 0) -> None:
     token_count = math.ceil(sum(len(text.encode()) for text in texts) / BYTES_PER_TOKEN)
+    token_count += message_count * MESSAGE_OVERHEAD_TOKENS
     if token_count > token_limit * TOKEN_LIMIT_TOLERANCE:
         raise ApiError(
             ErrorCode.CONTEXT_TOO_LARGE,

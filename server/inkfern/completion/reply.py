@@ -16,9 +16,8 @@ KEEP_ALIVE_COMMENT = ": keep-alive\n\n"
 def build_reply_prompt(request: CompletionRequest) -> Prompt:
     model = MODELS[request.model_id]
     max_tokens = min(request.max_tokens, model.max_output_tokens)
-    check_token_limit(
-        (message.content for message in request.messages), model.context_tokens - max_tokens
-    )
+    texts = [message.content for message in request.messages]
+    check_token_limit(texts, model.context_tokens - max_tokens, message_count=len(texts))
     return Prompt(model.id, request.messages, max_tokens, request.temperature, request.top_p)
 
 

@@ -1,6 +1,6 @@
 """The body of an OpenAI-compatible chat request."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Any
 from urllib.parse import urlsplit
 
@@ -24,7 +24,8 @@ SAMPLING_NAMES = ("temperature", "top_p")
 @dataclass(frozen=True)
 class Prompt:
     model_id: ModelId
-    messages: list[PromptMessage]
+    # gevent logs the arguments of a greenlet that fails.
+    messages: list[PromptMessage] = field(repr=False)
     max_tokens: int
     temperature: float
     top_p: float = 1
