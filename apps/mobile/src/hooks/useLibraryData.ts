@@ -1,14 +1,30 @@
 import { toPreferences } from "@inkfern/core/storage";
 import type { LiveList, Loadable, Preferences, Repository } from "@inkfern/core/storage";
 import type { Entity } from "@inkfern/formats";
-import { useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { useLibrary } from "../session";
 
 const LOADING = { status: "loading" } as const;
 const NO_ITEMS: readonly never[] = [];
 
+/** A screen that another one covers renders the changes once, when it returns to the front. */
 export function useLiveList<T>(list: LiveList<T>): Loadable<readonly T[]> {
-  return useSyncExternalStore(list.subscribe, list.getSnapshot);
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const unsubscribeFromFocus = navigation?.addListener("focus", notify);
+      const unsubscribeFromList = list.subscribe(() => {
+        if (navigation?.isFocused() ?? true) notify();
+      });
+      return () => {
+        unsubscribeFromFocus?.();
+        unsubscribeFromList();
+      };
+    },
+    [list, navigation]
+  );
+  return useSyncExternalStore(subscribe, list.getSnapshot);
 }
 
 /** For secondary data: empty until the list has loaded. */
