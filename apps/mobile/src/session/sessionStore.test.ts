@@ -1,16 +1,4 @@
-import { FakeBackend } from "../../test/FakeBackend";
-import { createMemoryServices } from "../../test/memoryServices";
-import { createSessionStore, SESSION_SECRET_NAME } from "./sessionStore";
-
-async function openSession() {
-  const { services } = createMemoryServices();
-  const backend = new FakeBackend().install();
-  const session = backend.createSession("reader@inkfern.test");
-  await services.secretStore.write(SESSION_SECRET_NAME, JSON.stringify(session));
-  const store = createSessionStore(services);
-  await store.getState().restoreSession();
-  return { backend, store, account: session.account };
-}
+import { openSession } from "../../test/openSession";
 
 test("a request that the deletion itself revokes does not expire the session", async () => {
   const { backend, store, account } = await openSession();

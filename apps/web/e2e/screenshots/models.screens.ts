@@ -1,5 +1,6 @@
 import { addProviderKey, fillKeyForm, STAND_IN_BASE_URL } from "../support/account";
 import { captureScreen } from "../support/captureScreen";
+import { createChatOptions } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 import { getDateInDays, setAccountState } from "../support/server";
 
@@ -10,6 +11,13 @@ test("free plan", async ({ page, openApp }) => {
   await openApp({ path: "/models" });
   await expect(page.getByRole("radio", { name: /Large/ })).toBeVisible();
   await captureScreen(page, "models-free");
+});
+
+test("model picker", async ({ page, openApp }) => {
+  await openApp(createChatOptions());
+  await page.getByRole("button", { name: /^Model: / }).click();
+  await expect(page.getByRole("radio", { name: /Large/ })).toBeVisible();
+  await captureScreen(page, "models-picker");
 });
 
 test("key form", async ({ page, openApp }) => {

@@ -28,11 +28,12 @@ export function ProviderKeyScreen({ route }: ScreenProps<"ProviderKey">): ReactE
   const [openedKey, setOpenedKey] = useState<ProviderKey>();
   const currentKey = getLoadedValue(keys)?.find(({ id }) => id === keyId);
   if (currentKey && currentKey !== openedKey) setOpenedKey(currentKey);
+  const storedKey = openedKey?.id === keyId ? openedKey : undefined;
 
-  if (isPro && (keyId === undefined || openedKey)) {
+  if (isPro && (keyId === undefined || storedKey)) {
     return (
       <Screen>
-        <ProviderKeyForm key={keyId} storedKey={keyId === undefined ? undefined : openedKey} />
+        <ProviderKeyForm key={keyId} storedKey={storedKey} />
       </Screen>
     );
   }
