@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION } from "../storage";
 import { readEntry, type JournalEntry, type RejectionReason } from "./journal";
-import { describeRecord, parseEntity, type RecordDescription } from "./records";
+import { describeRecord, isRecordKey, parseEntity, type RecordDescription } from "./records";
 import type { RecordVersion } from "./syncApi";
 import type { SyncContext } from "./syncContext";
 
@@ -33,9 +33,9 @@ export async function readOutgoingRecord(
 
   if (data === undefined) {
     const tombstone = { ...version, data: null, avatarId: null };
-    return entry.isDeleted ? { ...outgoing, version: tombstone } : outgoing;
+    return entry.isDeleted && isRecordKey(key) ? { ...outgoing, version: tombstone } : outgoing;
   }
-  if (!entity) return { ...outgoing, rejectionReason: "unreadable" };
+  if (!entity || !isRecordKey(key)) return { ...outgoing, rejectionReason: "unreadable" };
   if (data.length > MAX_RECORD_BYTES) return { ...outgoing, rejectionReason: "recordTooLarge" };
   const idleTime = context.getTime() - entity.updatedAt;
   if (entity.status === "streaming" && idleTime < STREAMING_TIMEOUT_MS) return undefined;

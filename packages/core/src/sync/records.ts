@@ -9,6 +9,7 @@ import {
 } from "../storage";
 
 const LABEL_LENGTH = 80;
+const MAX_KEY_LENGTH = 256;
 const RECORD_KEY_PATTERN = new RegExp(`^${RECORD_PREFIX}\\w+/[!-~]+$`);
 
 /** The array field that the write hooks and lists read, for the kinds that have one. */
@@ -28,7 +29,7 @@ export type SyncedEntity = Entity & {
 } & Partial<Pick<Chat, "characterId" | "title"> & Pick<Message, "status">>;
 
 export function isRecordKey(key: string): boolean {
-  return RECORD_KEY_PATTERN.test(key);
+  return key.length <= MAX_KEY_LENGTH && RECORD_KEY_PATTERN.test(key);
 }
 
 export function getRecordKey(kind: RecordKind, id: string): string {

@@ -124,6 +124,16 @@ describe("uploads", () => {
 
     expect(await laptop.readCharacterNames()).toEqual(["Long", "Mira", "Short"]);
   });
+
+  test("a key that would fail the whole request is rejected on the device", async () => {
+    const draft = createCharacterDraft({ name: "Odd" });
+    await phone.library.characters.create(draft, { id: "not a valid id" });
+
+    await phone.runCycle();
+
+    expect(phone.getRequests("pushRecords").flatMap(({ records }) => records)).toEqual([]);
+    expect(await readRejections(phone)).toMatchObject([{ label: "Odd", reason: "unreadable" }]);
+  });
 });
 
 describe("conflicts", () => {
