@@ -1,4 +1,5 @@
-import { assemblePrompt, type PromptInput, type PromptResult } from "../prompt";
+import type { Message } from "@inkfern/formats";
+import { assemblePrompt, type PromptResult, type RecalledChunk } from "../prompt";
 import type { RegexGuard } from "../regex";
 import type { Library } from "../storage";
 import { addUserMessage, loadChatContext, type PromptModel } from "./chatContext";
@@ -10,7 +11,10 @@ interface PreviewOptions {
   model?: PromptModel;
   /** Included as the newest user message unless it is blank. */
   draft?: string;
-  recall?: PromptInput["recall"];
+  recall?: (query: {
+    messages: readonly Message[];
+    firstHistoryIndex: number;
+  }) => Promise<readonly RecalledChunk[]>;
 }
 
 /** The chat's next prompt; nothing is stored. Undefined when the chat is deleted. */
@@ -23,5 +27,10 @@ export async function previewPrompt(
   if (!setup) return undefined;
   const loaded = await loadChatContext(library, setup, options);
   const context = draft.trim() === "" ? loaded : await addUserMessage(loaded, draft);
-  return assemblePrompt({ ...context, generationType: "normal", recall });
+  return assemblePrompt({
+    ...context,
+    generationType: "normal",
+    recall:
+      recall && (firstHistoryIndex => recall({ messages: context.messages, firstHistoryIndex }))
+  });
 }

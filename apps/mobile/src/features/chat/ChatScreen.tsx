@@ -1,9 +1,17 @@
 import { createChatContext, MessageWindow, type BaseChatSetup } from "@inkfern/core/chat";
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement
+} from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 import { ErrorState, NotFoundState, Screen, ScreenHeader } from "../../components";
 import type { ScreenProps } from "../../navigation/routes";
 import { useAccountScope, useLibrary } from "../../session";
@@ -18,7 +26,8 @@ import { ChatViewContext, type ChatSheetName } from "./chatView";
 import { ChatNoticeBar } from "./composer/ChatNoticeBar";
 import { Composer } from "./composer/Composer";
 import { QuickReplyBar } from "./composer/QuickReplyBar";
-import { MessageArea, MessageSkeleton } from "./list/MessageArea";
+import { MessageArea } from "./list/MessageArea";
+import { LoadingChat } from "./LoadingChat";
 import { useChatSetup } from "./useChatSetup";
 import { useSessionEffects } from "./useSessionEffects";
 
@@ -37,16 +46,18 @@ function ChatLoader({ chatId, messageKey }: ScreenProps<"Chat">["route"]["params
   const { setup, reload } = useChatSetup(chatId);
   const [messageWindow] = useState(() => new MessageWindow(library, chatId));
 
+  const isLoadingMessages = useStore(messageWindow.store, ({ status }) => status === "loading");
+
   useEffect(() => messageWindow.followChanges(), [messageWindow]);
   useEffect(() => void messageWindow.open(messageKey), [messageWindow, messageKey]);
 
+  if (setup.status === "loading" || isLoadingMessages) return <LoadingChat />;
   if (setup.status === "ready" && setup.value) {
     return <OpenChat setup={setup.value} messageWindow={messageWindow} />;
   }
   return (
     <Screen>
       <ScreenHeader title={t("title")} />
-      {setup.status === "loading" && <MessageSkeleton />}
       {setup.status === "error" && <ErrorState error={setup.error} onRetry={reload} />}
       {setup.status === "ready" && <NotFoundState />}
     </Screen>
@@ -62,6 +73,7 @@ function OpenChat(props: { setup: BaseChatSetup; messageWindow: MessageWindow })
   const model = useModelSummary(setup.modelRef);
   const replyGemCost = model.replyCost;
   const [sheetName, setSheetName] = useState<ChatSheetName>();
+  const isPastFirstRender = useDeferredValue(true, false);
   useSessionEffects(session);
 
   const view = useMemo(
@@ -94,7 +106,9 @@ function OpenChat(props: { setup: BaseChatSetup; messageWindow: MessageWindow })
             <Composer />
           </View>
         </KeyboardAvoidingView>
-        <ChatSheets openName={sheetName} onClose={() => setSheetName(undefined)} />
+        {isPastFirstRender && (
+          <ChatSheets openName={sheetName} onClose={() => setSheetName(undefined)} />
+        )}
       </Screen>
     </ChatViewContext>
   );

@@ -1,13 +1,10 @@
 import { previewPrompt } from "@inkfern/core/chat";
 import type { PromptResult, RecalledChunk } from "@inkfern/core/prompt";
-import { createMessageDraft, type Chat } from "@inkfern/formats";
+import type { Chat } from "@inkfern/formats";
 import type { AccountScope } from "../../../session";
 import { getChatMemory } from "../../memory";
 import { resolveCompletionModel } from "../../models";
 import { loadRegexGuard } from "../../regex";
-
-/** More messages than a recall query reads. */
-const QUERY_MESSAGE_COUNT = 20;
 
 export interface PromptPreview {
   prompt: PromptResult;
@@ -32,12 +29,8 @@ export async function loadPromptPreview(
     regexGuard,
     draft,
     model: model.status === "ready" ? { name: model.name, limits: model.client.limits } : undefined,
-    async recall(firstHistoryIndex) {
-      const stored = await library.messages.getPageBefore(chatId, { limit: QUERY_MESSAGE_COUNT });
-      const unsent = createMessageDraft(draft, { chatId, index: Infinity, role: "user" });
-      const messages = draft.trim() === "" ? stored : [...stored, unsent];
-      const request = { messages, firstHistoryIndex, signal };
-      candidates = await getChatMemory(scope).recall(chatId, request);
+    async recall(query) {
+      candidates = await getChatMemory(scope).recall(chatId, { ...query, signal });
       return candidates;
     }
   });

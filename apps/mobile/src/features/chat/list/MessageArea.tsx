@@ -4,30 +4,12 @@ import { memo, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  LoadableView,
-  Skeleton,
-  useSheetTarget
-} from "../../../components";
+import { Avatar, Button, EmptyState, LoadableView, useSheetTarget } from "../../../components";
 import { useTheme } from "../../../styles/theme";
 import { appendPrice, useChatView } from "../chatView";
 import { MessageEditor } from "./MessageEditor";
 import { MessageList } from "./MessageList";
 import { MessageMenu } from "./MessageMenu";
-
-export function MessageSkeleton(): ReactElement {
-  const { tw } = useTheme();
-  return (
-    <Skeleton style={tw`w-full max-w-content flex-1 justify-end gap-2.5 self-center p-3`}>
-      <View style={tw`h-28 w-5/6 rounded-card bg-surfaceRaised`} />
-      <View style={tw`h-16 w-2/3 self-end rounded-card bg-surfaceRaised`} />
-      <View style={tw`h-36 w-5/6 rounded-card bg-surfaceRaised`} />
-    </Skeleton>
-  );
-}
 
 function EmptyChat(): ReactElement {
   const { t } = useTranslation("chat");
@@ -112,11 +94,7 @@ export const MessageArea = memo(function MessageArea(props: { messageWindow: Mes
   const loadable = useStore(messageWindow.store);
   return (
     <View style={tw`flex-1`}>
-      <LoadableView
-        loadable={loadable}
-        onRetry={() => void messageWindow.open()}
-        skeleton={<MessageSkeleton />}
-      >
+      <LoadableView loadable={loadable} onRetry={() => void messageWindow.open()}>
         {range => <LoadedMessages range={range} messageWindow={messageWindow} />}
       </LoadableView>
     </View>

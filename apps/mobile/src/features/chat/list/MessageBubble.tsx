@@ -55,6 +55,16 @@ function StatusLabel({ icon, label }: { icon: IconComponent; label: string }): R
   );
 }
 
+function EmptyContent({ name, isTyping }: { name: string; isTyping: boolean }): ReactElement {
+  const { t } = useTranslation("chat");
+  if (isTyping) return <TypingDots label={t("message.typing", { name })} />;
+  return (
+    <Text variant="caption" color="textMuted">
+      {t("message.empty")}
+    </Text>
+  );
+}
+
 interface MessageBubbleProps {
   message: Message;
   depth: number;
@@ -114,15 +124,7 @@ export function MessageBubble(props: MessageBubbleProps): ReactElement {
         text={displayText}
         isStreaming={isStreaming}
         highlightsDialogue={role !== "user"}
-        fallback={
-          liveReply ? (
-            <TypingDots label={t("message.typing", { name })} />
-          ) : (
-            <Text variant="caption" color="textMuted">
-              {t("message.empty")}
-            </Text>
-          )
-        }
+        fallback={<EmptyContent name={name} isTyping={liveReply !== null} />}
       />
       {(status === "error" || isAbandoned) && (
         <StatusLabel icon={CircleAlert} label={t("message.interrupted")} />

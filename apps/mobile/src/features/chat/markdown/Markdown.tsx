@@ -81,10 +81,10 @@ interface MarkdownProps extends StyleOptions {
   text: string;
   isStreaming: boolean;
   /** Shown when `text` has nothing visible. */
-  fallback: ReactElement | null;
+  fallback: ReactElement;
 }
 
-export function Markdown(props: MarkdownProps): ReactElement | ReactElement[] | null {
+export function Markdown(props: MarkdownProps): ReactElement | ReactElement[] {
   const { text, isStreaming, highlightsDialogue, fallback } = props;
   const segments = useMemo(() => splitSegments(text, isStreaming), [text, isStreaming]);
   if (segments.length === 0) return fallback;
