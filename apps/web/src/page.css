@@ -56,3 +56,10 @@ input:not([type="checkbox"], [type="radio"], [type="range"]):focus-visible {
   outline: none;
   box-shadow: none;
 }
+
+/* The stack navigator hides a covered screen with `display: none`. A virtualized list in it would
+   measure every row as empty and render them all, so the screen keeps its layout instead. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
