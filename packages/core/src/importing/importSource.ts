@@ -6,7 +6,7 @@ export const CHUNK_LENGTH = 256 * 1024;
 export interface ImportSource {
   name: string;
   size: number;
-  /** Yields non-empty chunks of at most `CHUNK_LENGTH` bytes, at most `size` in total. */
+  /** Yields non-empty chunks of at most `CHUNK_LENGTH` bytes. */
   readChunks(): AsyncIterable<Uint8Array>;
 }
 
@@ -32,7 +32,14 @@ export function* sliceBytes(bytes: Uint8Array, sliceLength = CHUNK_LENGTH): Iter
 }
 
 export function createFileSource(file: PickedFile): ImportSource {
-  return { name: file.name, size: file.size, readChunks: () => iterateRange(file, 0, file.size) };
+  return {
+    name: file.name,
+    size: file.size,
+    async *readChunks() {
+      if (file.size > CHUNK_LENGTH) yield* iterateRange(file, 0, file.size);
+      else yield* sliceBytes(await file.readBytes());
+    }
+  };
 }
 
 export function createMemorySource(name: string, bytes: Uint8Array): ImportSource {

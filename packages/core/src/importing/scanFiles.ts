@@ -3,9 +3,15 @@ import type { PickedFile } from "../platform";
 import { CancelledError } from "../scheduling";
 import { createId } from "../storage";
 import { createFileSource } from "./importSource";
-import type { FileListing, ImportCandidate, ImportScan, JobOptions } from "./importTypes";
+import type {
+  FileListing,
+  ImportCandidate,
+  ImportFile,
+  ImportScan,
+  JobOptions
+} from "./importTypes";
 import { openArchive } from "./openArchive";
-import { parseSource } from "./parseSource";
+import { parseSource, type ParseOptions } from "./parseSource";
 import { ImportProblemError, toImportProblem } from "./problems";
 import { restoreItem } from "./restoreItem";
 import { visitFiles } from "./visitFiles";
@@ -54,6 +60,16 @@ function summarizeItem(item: LibraryItem): Pick<ImportCandidate, "names" | "deta
   }
 }
 
+async function readCandidate(
+  file: ImportFile,
+  finishStep: ParseOptions["finishStep"]
+): Promise<ImportCandidate> {
+  const { item } = await parseSource(file.source, { finishStep });
+  const summary = summarizeItem(restoreItem(item, file.entry));
+  if (summary.names.length === 0) throw new ImportProblemError({ cause: "emptyFile" });
+  return { ...file, ...summary, warnings: item.warnings };
+}
+
 async function listFiles(file: PickedFile): Promise<FileListing> {
   const emptyListing = { files: [], failures: [], ignoredCount: 0 };
   if (!/\.zip$/i.test(file.name)) {
@@ -73,14 +89,9 @@ export async function scanFiles(
   const listings: FileListing[] = [];
   for (const file of pickedFiles) listings.push(await listFiles(file));
 
-  const candidates: ImportCandidate[] = [];
   const files = listings.flatMap(listing => listing.files);
-  const { failures, isCancelled } = await visitFiles(files, options, async (file, finishStep) => {
-    const { item } = await parseSource(file.source, { finishStep });
-    const summary = summarizeItem(restoreItem(item, file.entry));
-    if (summary.names.length === 0) throw new ImportProblemError({ cause: "emptyFile" });
-    candidates.push({ ...file, ...summary, warnings: item.warnings });
-  });
+  const visitor = { visitFile: readCandidate, canOverlap: () => true };
+  const { results: candidates, failures, isCancelled } = await visitFiles(files, options, visitor);
   if (isCancelled) throw new CancelledError();
   return {
     candidates,
