@@ -5,6 +5,7 @@ import type { Page } from "@playwright/test";
 import { captureScreen } from "../support/captureScreen";
 import { chooseFiles } from "../support/files";
 import { expect, test } from "../support/fixtures";
+import { loadSampleCharacters } from "../support/sampleCharacters";
 
 async function drawPortrait(page: Page, sky: string, figure: string) {
   await page.setContent(`<svg width="200" height="300" style="background:${sky}">
@@ -12,6 +13,18 @@ async function drawPortrait(page: Page, sky: string, figure: string) {
     <g fill="${figure}"><circle cx="100" cy="140" r="32"/><ellipse cx="100" cy="260" rx="70" ry="84"/></g>
   </svg>`);
   return page.locator("svg").screenshot();
+}
+
+/** Each read takes 200 ms, and none finishes after the first `maxReadCount`. */
+function slowDownBlobReads(page: Page, maxReadCount: number) {
+  return page.evaluate(remainingCount => {
+    const readBlob = Blob.prototype.arrayBuffer;
+    Blob.prototype.arrayBuffer = function () {
+      return new Promise(resolve => {
+        if (remainingCount-- > 0) setTimeout(() => resolve(readBlob.call(this)), 200);
+      });
+    };
+  }, maxReadCount);
 }
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
@@ -81,18 +94,31 @@ test("one card", async ({ page, openApp }) => {
 
 test("progress", async ({ page, openApp }) => {
   await openApp({ path: "/import" });
-  // Reads slow down, and the third one never finishes.
-  await page.evaluate(() => {
-    const readBlob = Blob.prototype.arrayBuffer;
-    let readCount = 0;
-    Blob.prototype.arrayBuffer = function () {
-      return new Promise(resolve => {
-        if (++readCount < 3) setTimeout(() => resolve(readBlob.call(this)), 200);
-      });
-    };
-  });
-  const cards = ["Mira Vale", "Captain Oru", "The Archivist"].map(name => createPngCard(name));
+  await slowDownBlobReads(page, 30);
+  const cards = Array.from({ length: 40 }, (_, index) => createPngCard(`Card ${index + 1}`));
   await chooseFiles(page, getButton(page, "Choose files"), cards);
-  await expect(page.getByText("2 of 3")).toBeVisible();
+  await expect(page.getByText(/^\d\d of 40$/)).toBeVisible();
   await captureScreen(page, "import-progress");
+});
+
+test("Export all with a damaged record", async ({ page, openApp }) => {
+  await openApp({
+    path: "/settings",
+    async seed(library) {
+      const { id } = await library.characters.create(createCharacterDraft({ name: "Captain Oru" }));
+      await library.store.write([{ key: `record/character/${id}`, value: "{" }]);
+    }
+  });
+  await getButton(page, /^Export all/).click();
+  await expect(page.getByText("1 damaged item is missing from the zip")).toBeVisible();
+  await captureScreen(page, "export-all-incomplete");
+});
+
+test("Export all in progress", async ({ page, openApp }) => {
+  await openApp({ path: "/settings", seed: loadSampleCharacters });
+  await getButton(page, /^Export all/).waitFor();
+  await slowDownBlobReads(page, 3);
+  await getButton(page, /^Export all/).click();
+  await expect(page.getByRole("progressbar", { name: "Export progress" })).toBeVisible();
+  await captureScreen(page, "export-all");
 });
