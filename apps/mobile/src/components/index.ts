@@ -27,6 +27,7 @@ export { TabHeader } from "./layout/TabHeader";
 export { Logo } from "./Logo";
 export { ChoiceSheet, type Choice } from "./overlay/ChoiceSheet";
 export { requestConfirmation } from "./overlay/confirmation";
+export { FullScreenModal } from "./overlay/FullScreenModal";
 export { MenuSheet, type MenuAction } from "./overlay/MenuSheet";
 export { Sheet, type SheetProps } from "./overlay/Sheet";
 export { useSheetTarget } from "./overlay/useSheetTarget";

@@ -65,6 +65,16 @@ export const WALLET_COLORS = {
   onButton: "#12201f"
 } as const;
 
+/** The segments of the prompt's token bar, in both color schemes. Text never uses them. */
+export const PROMPT_GROUP_COLORS = {
+  system: "#3dd6a0",
+  speakers: "#5ab8f5",
+  lore: "#f2c265",
+  memory: "#b9a3ff",
+  history: "#7f929b",
+  instructions: "#ff8f86"
+};
+
 type Gradient = readonly [string, string];
 
 const PORTRAIT_GRADIENTS = [

@@ -17,6 +17,8 @@ const variants = (process.env.SCREENSHOT_VARIANTS ?? ALL_VARIANTS).split(",");
 
 async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // react-native-web removes the role of a modal that another one covers.
+    .exclude("[aria-modal]:not([role])")
     .options({ resultTypes: ["violations"] })
     .analyze();
   return violations

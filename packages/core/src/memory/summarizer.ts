@@ -30,9 +30,15 @@ interface JobOptions {
   verbatimCount: number;
 }
 
+/** A low balance is no failure of the job: it would still be reported after a purchase. */
+function isJobFailure(error: unknown): boolean {
+  if (error instanceof CompletionError) return error.code !== "insufficient_gems";
+  return !(error instanceof CancelledError);
+}
+
 /** Runs the summaries of one account, at most one at a time for each chat, across tabs. */
 export class Summarizer {
-  /** By chat id. A failure stays until the chat's next summary starts. */
+  /** By chat id. A failure stays until it is dismissed or the chat's next summary starts. */
   readonly jobs = createStore<Record<string, SummaryJob | undefined>>()(() => ({}));
   private readonly controllers = new Map<string, AbortController>();
 
@@ -62,7 +68,7 @@ export class Summarizer {
 
   /**
    * Makes at most `requestCount` requests, the number whose price the user saw, and saves the
-   * result of each. Rejects with the error that `jobs` reports, or with `CancelledError`.
+   * result of each. A failure rejects, and `jobs` reports it too.
    */
   summarize(chatId: string, requestCount: number): Promise<void> {
     return this.runExclusive(chatId, async (chat, signal) => {
@@ -79,6 +85,10 @@ export class Summarizer {
 
   cancel(chatId: string): void {
     this.controllers.get(chatId)?.abort();
+  }
+
+  dismissFailure(chatId: string): void {
+    if (this.jobs.getState()[chatId]?.status === "failed") this.setJob(chatId, undefined);
   }
 
   private async runExclusive(
@@ -101,10 +111,7 @@ export class Summarizer {
         if (chat) await task(chat, controller.signal);
       });
     } catch (error) {
-      this.setJob(
-        chatId,
-        error instanceof CancelledError ? undefined : { status: "failed", error }
-      );
+      this.setJob(chatId, isJobFailure(error) ? { status: "failed", error } : undefined);
       throw error;
     } finally {
       unsubscribe();

@@ -6,6 +6,8 @@ import { createWordMatcher, splitQueryWords } from "./queryWords";
 
 export const MAX_HIT_COUNT = 100;
 const PAGE_SIZE = 400;
+/** Each report renders the results, which takes longer than searching a page. */
+const PROGRESS_INTERVAL_MS = 250;
 
 export interface MessageHit {
   chatId: string;
@@ -17,7 +19,7 @@ export interface MessageHit {
 
 interface SearchOptions {
   signal?: AbortSignal;
-  /** Receives the result so far each time that it changes. */
+  /** Receives the result so far when the first hit is found, then at intervals. */
   onProgress?: (hits: MessageHit[]) => void;
 }
 
@@ -45,8 +47,15 @@ export async function searchMessages(
   const matchRecord = createRecordMatcher(words);
   const yieldToUi = createYieldPoint(signal);
   let hits: MessageHit[] = [];
+  let lastReport = { hits, time: -Infinity };
   const isOutranked = (time: number): boolean =>
     time <= (hits[MAX_HIT_COUNT - 1]?.createdAt ?? -Infinity);
+
+  function reportProgress(): void {
+    if (hits === lastReport.hits || Date.now() - lastReport.time < PROGRESS_INTERVAL_MS) return;
+    lastReport = { hits, time: Date.now() };
+    onProgress?.(hits);
+  }
 
   async function searchChat(chatId: string, before?: string): Promise<void> {
     const prefix = getMessagePrefix(chatId);
@@ -62,8 +71,8 @@ export async function searchMessages(
     if (pageHits.length > 0) {
       hits = [...hits, ...pageHits].sort((a, b) => b.createdAt - a.createdAt);
       hits = hits.slice(0, MAX_HIT_COUNT);
-      onProgress?.(hits);
     }
+    reportProgress();
     const oldestHitTime = pageHits.at(-1)?.createdAt ?? Infinity;
     if (page.length === PAGE_SIZE && !isOutranked(oldestHitTime)) {
       await searchChat(chatId, page.at(-1)?.key);

@@ -1,13 +1,12 @@
 import { estimateTokenCount } from "@inkfern/core/tokens";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../styles/theme";
 import { Button } from "../Button";
-import { Screen, ScreenHeader } from "../layout/Screen";
-import { IsInSheetContext } from "../overlay/Sheet";
+import { FullScreenModal } from "../overlay/FullScreenModal";
 import { Text } from "../Text";
 import { TextInput } from "./TextInput";
 
@@ -31,48 +30,42 @@ export function TextEditor(props: TextEditorProps): ReactElement {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      aria-label={title}
-      animationType={Platform.OS === "web" ? "none" : "slide"}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
+    <FullScreenModal
+      title={title}
+      onClose={onClose}
+      headerActions={
+        <>
+          {children}
+          <Button size="compact" variant="plain" label={t("actions.done")} onPress={onClose} />
+        </>
+      }
     >
-      <IsInSheetContext value={false}>
-        <Screen>
-          <ScreenHeader title={title} onBack={onClose}>
-            {children}
-            <Button size="compact" variant="plain" label={t("actions.done")} onPress={onClose} />
-          </ScreenHeader>
-          <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
-            <View
-              style={[
-                tw`flex-1 w-full max-w-content self-center gap-2 px-4`,
-                { paddingBottom: Math.max(bottom, 12) }
-              ]}
-            >
-              <TextInput
-                aria-label={title}
-                multiline
-                autoFocus
-                value={value}
-                placeholder={placeholder}
-                onChangeText={onChange}
-                style={tw`flex-1 rounded-group bg-surface p-4`}
-              />
-              {error !== undefined && (
-                <Text role="alert" variant="caption" color="danger" style={tw`px-1`}>
-                  {error}
-                </Text>
-              )}
-              <Text variant="caption" color="textMuted" style={tw`px-1 text-right`}>
-                {t("tokens", { count: estimateTokenCount(value) })}
-              </Text>
-            </View>
-          </KeyboardAvoidingView>
-        </Screen>
-      </IsInSheetContext>
-    </Modal>
+      <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
+        <View
+          style={[
+            tw`flex-1 w-full max-w-content self-center gap-2 px-4`,
+            { paddingBottom: Math.max(bottom, 12) }
+          ]}
+        >
+          <TextInput
+            aria-label={title}
+            multiline
+            autoFocus
+            value={value}
+            placeholder={placeholder}
+            onChangeText={onChange}
+            style={tw`flex-1 rounded-group bg-surface p-4`}
+          />
+          {error !== undefined && (
+            <Text role="alert" variant="caption" color="danger" style={tw`px-1`}>
+              {error}
+            </Text>
+          )}
+          <Text variant="caption" color="textMuted" style={tw`px-1 text-right`}>
+            {t("tokens", { count: estimateTokenCount(value) })}
+          </Text>
+        </View>
+      </KeyboardAvoidingView>
+    </FullScreenModal>
   );
 }

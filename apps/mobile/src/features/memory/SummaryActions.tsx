@@ -70,7 +70,12 @@ function SummaryProgress({ job, onCancel }: SummaryProgressProps): ReactElement 
 function IdleActions({ chat, jobError }: { chat: Chat; jobError: unknown }): ReactElement {
   const { t } = useTranslation(["memory", "common"]);
   const plan = useSummaryPlan(chat);
+  const { summarizer } = getChatMemory(useAccountScope());
   const error = plan.status === "error" ? plan.error : jobError;
+  const errorAction =
+    plan.status === "error"
+      ? { label: t("common:actions.retry"), onPress: plan.reload }
+      : { label: t("errors.dismiss"), onPress: () => summarizer.dismissFailure(chat.id) };
   return (
     <>
       {error !== undefined && (
@@ -80,14 +85,7 @@ function IdleActions({ chat, jobError }: { chat: Chat; jobError: unknown }): Rea
           title={t("errors.title")}
           message={describeSummaryError(error)}
         >
-          {plan.status === "error" && (
-            <Button
-              size="compact"
-              variant="surface"
-              label={t("common:actions.retry")}
-              onPress={plan.reload}
-            />
-          )}
+          <Button size="compact" variant="surface" {...errorAction} />
         </Banner>
       )}
       {plan.status === "loading" && (

@@ -12,8 +12,6 @@ export function describeSummaryError(error: unknown): string {
       return i18next.t("errors.unreachable");
     case "rate_limited":
       return i18next.t("errors.rateLimited");
-    case "insufficient_gems":
-      return i18next.t("memory:errors.insufficientGems");
     case "provider_error":
     case "provider_unreachable": {
       const { title, message } = describeProviderError(error);

@@ -49,7 +49,9 @@ export function PromptBreakdown({ prompt, recalledChunks }: PromptBreakdownProps
         {groups.map(group => (
           <SettingsItem
             key={group.color}
-            leading={<View style={tw`h-2.5 w-2.5 rounded-full bg-${group.color}`} />}
+            leading={
+              <View style={[tw`h-2.5 w-2.5 rounded-full`, { backgroundColor: group.color }]} />
+            }
             title={group.title}
             value={formatNumber(group.tokenCount)}
             onPress={() => openGroup(group)}
@@ -94,7 +96,7 @@ function TokenBar(props: { groups: PromptGroup[]; freeTokenCount: number }): Rea
   return (
     <View aria-hidden style={tw`h-2.5 flex-row gap-0.5 overflow-hidden rounded-full`}>
       {props.groups.map(({ color, tokenCount }) => (
-        <View key={color} style={[tw`min-w-1 bg-${color}`, { flex: tokenCount }]} />
+        <View key={color} style={[tw`min-w-1`, { flex: tokenCount, backgroundColor: color }]} />
       ))}
       <View style={[tw`bg-surfaceRaised`, { flex: props.freeTokenCount }]} />
     </View>

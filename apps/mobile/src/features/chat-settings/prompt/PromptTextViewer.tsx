@@ -3,9 +3,9 @@ import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button, Screen, ScreenHeader, Text } from "../../../components";
+import { Button, FullScreenModal, Text } from "../../../components";
 import { useAction } from "../../../hooks";
 import { useServices } from "../../../session";
 import { useTheme } from "../../../styles/theme";
@@ -78,31 +78,25 @@ export function PromptTextViewer({ document, onClose }: PromptTextViewerProps): 
     setIsCopied(true);
   });
   return (
-    <Modal
-      aria-label={document.title}
-      animationType={Platform.OS === "web" ? "none" : "slide"}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
-      <Screen>
-        <ScreenHeader title={document.title} onBack={onClose}>
-          <Button
-            size="compact"
-            variant="plain"
-            icon={isCopied ? Check : Copy}
-            label={t(isCopied ? "copied" : "copy")}
-            onPress={copyText.run}
-          />
-        </ScreenHeader>
-        <FlashList
-          tabIndex={0}
-          data={blocks}
-          renderItem={({ item }) => <BlockRow {...item} />}
-          contentContainerStyle={{ paddingBottom: bottom + 20 }}
+    <FullScreenModal
+      title={document.title}
+      onClose={onClose}
+      headerActions={
+        <Button
+          size="compact"
+          variant="plain"
+          icon={isCopied ? Check : Copy}
+          label={t(isCopied ? "copied" : "copy")}
+          onPress={copyText.run}
         />
-      </Screen>
-    </Modal>
+      }
+    >
+      <FlashList
+        tabIndex={0}
+        data={blocks}
+        renderItem={({ item }) => <BlockRow {...item} />}
+        contentContainerStyle={{ paddingBottom: bottom + 20 }}
+      />
+    </FullScreenModal>
   );
 }

@@ -1,17 +1,8 @@
 import type { AssembledPrompt, PromptPart, PromptPartType } from "@inkfern/core/prompt";
 import { i18next } from "../../../i18n";
-import type { ColorRole } from "../../../styles/palette";
+import { PROMPT_GROUP_COLORS } from "../../../styles/palette";
 
-const GROUP_COLORS = {
-  system: "accent",
-  speakers: "info",
-  lore: "warning",
-  memory: "gem",
-  history: "controlTrack",
-  instructions: "danger"
-} as const satisfies Record<string, ColorRole>;
-
-type GroupName = keyof typeof GROUP_COLORS;
+type GroupName = keyof typeof PROMPT_GROUP_COLORS;
 
 const GROUP_OF_PART: Record<PromptPartType, GroupName> = {
   systemPrompt: "system",
@@ -30,20 +21,20 @@ const GROUP_OF_PART: Record<PromptPartType, GroupName> = {
 
 export interface PromptGroup {
   title: string;
-  color: ColorRole;
+  color: string;
   parts: PromptPart[];
   tokenCount: number;
 }
 
 /** The groups that are not empty, in prompt order. */
 export function groupPromptParts(prompt: AssembledPrompt): PromptGroup[] {
-  return (Object.keys(GROUP_COLORS) as GroupName[]).flatMap(name => {
+  return (Object.keys(PROMPT_GROUP_COLORS) as GroupName[]).flatMap(name => {
     const parts = prompt.parts.filter(({ type }) => GROUP_OF_PART[type] === name);
     if (parts.length === 0) return [];
     const count = name === "lore" ? prompt.activatedLore.length : prompt.historyMessageCount;
     return {
       title: i18next.t(`chatSettings:prompt.groups.${name}`, { count }),
-      color: GROUP_COLORS[name],
+      color: PROMPT_GROUP_COLORS[name],
       parts,
       tokenCount: parts.reduce((sum, { tokenCount }) => sum + tokenCount, 0)
     };

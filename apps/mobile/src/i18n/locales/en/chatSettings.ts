@@ -1,5 +1,5 @@
 export const chatSettings = {
-  title: "Chat settings",
+  title: "Chat Settings",
   chatTitle: "Title",
   persona: "Persona",
   preset: "Preset",

@@ -17,13 +17,13 @@ export const memory = {
   backlog: {
     title_one: "{{count, number}} message isn’t summarized",
     title_other: "{{count, number}} messages aren’t summarized",
-    message: "That’s too much for one summary, so catching up takes {{count, number}} of them.",
+    message: "That’s too much for one summary, so it’s done in {{count, number}} parts.",
     paused: "Auto-summarize is paused until you catch up or start from here.",
     catchUp: "Catch up",
     skip: "Start from here",
     confirmTitle: "Catch up for {{price}}?",
     confirmMessage:
-      "This writes {{count, number}} summaries in a row. You can cancel at any time and pay only for the finished ones."
+      "The summary is written in {{count, number}} parts. You can cancel at any time and pay only for the finished ones."
   },
   reset: {
     action: "Clear summary",
@@ -47,11 +47,11 @@ export const memory = {
   },
   errors: {
     title: "Couldn’t summarize",
+    dismiss: "Dismiss",
     already_running: "This chat is already being summarized, perhaps in another tab.",
     superseded: "The summary changed while a new one was being written, so your version was kept.",
     summary_too_long: "The summary is too long for this model to add to. Shorten it and try again.",
-    model_unavailable: "This chat’s model isn’t available. Choose another in Chat settings.",
-    insufficientGems: "You don’t have enough gems.",
+    model_unavailable: "This chat’s model isn’t available. Choose another in Chat Settings.",
     failed: "The model didn’t finish a summary. Please try again."
   }
 } as const;
