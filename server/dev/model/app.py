@@ -1,6 +1,7 @@
 """The HTTP interface of the stand-in model."""
 
 import json
+import time
 from collections import deque
 from collections.abc import Iterator
 from dataclasses import dataclass, field
@@ -45,6 +46,7 @@ class RecordedRequest:
     mode: Mode
     reply: str = ""
     state: Literal["streaming", "completed", "aborted"] = "completed"
+    received_at: float = field(default_factory=time.time)
 
 
 @dataclass

@@ -32,6 +32,7 @@ class Mode(StrEnum):
 class Behavior(Schema):
     mode: Mode = Mode.NORMAL
     chunks: int | None = Field(default=None, ge=1, le=100_000, description="Words in the reply.")
+    deltas: list[str] | None = Field(default=None, description="The reply's exact chunks.")
     rate: float | None = Field(default=None, gt=0, description="Chunks per second.")
     delay: float = Field(default=0, ge=0, le=600, description="Seconds before the first chunk.")
 

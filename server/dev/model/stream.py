@@ -20,6 +20,8 @@ def split_words(text: str) -> list[str]:
 
 
 def select_words(text: str, behavior: Behavior) -> list[str]:
+    if behavior.deltas is not None:
+        return behavior.deltas
     if behavior.mode is Mode.EMPTY:
         return []
     if behavior.mode in (Mode.STALLING, Mode.DROPPING, Mode.TRUNCATED):
