@@ -7,7 +7,7 @@ export function createChatOptions(texts = ["Welcome, traveller."], account = { d
   return {
     account,
     seed: (library: Library) => seedChat(library, texts),
-    path: ({ chat }) => `/chat/${chat.id}`
+    path: ({ chat }: { chat: { id: string } }) => `/chat/${chat.id}`
   };
 }
 

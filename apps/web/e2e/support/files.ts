@@ -5,12 +5,10 @@ import type { Locator, Page } from "@playwright/test";
 /** Presses `control` and answers the file picker with files in memory, or with paths. */
 export async function chooseFiles(page: Page, control: Locator, files: FixtureFile[] | string[]) {
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), control.click()]);
+  if (files.every(file => typeof file === "string")) return chooser.setFiles(files);
+  const mimeType = "application/octet-stream";
   await chooser.setFiles(
-    files.map(file =>
-      typeof file === "string"
-        ? file
-        : { name: file.name, mimeType: "application/octet-stream", buffer: Buffer.from(file.bytes) }
-    )
+    files.map(({ name, bytes }) => ({ name, mimeType, buffer: Buffer.from(bytes) }))
   );
 }
 

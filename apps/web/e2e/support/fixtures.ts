@@ -2,19 +2,10 @@ import { randomUUID } from "node:crypto";
 import type { Library } from "@inkfern/core/storage";
 import { test as base, expect, type Page } from "@playwright/test";
 import { seedDevice } from "./seedDevice";
-import { readSignInCode, setAccountState, type AccountState } from "./server";
+import { setAccountState, type AccountState } from "./server";
+import { submitSignIn } from "./signIn";
 
-export { expect };
-
-/** Completes the sign-in screen that `page` shows. */
-export async function submitSignIn(page: Page, email: string) {
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByRole("button", { name: "Send code" }).click();
-  const codeInput = page.getByRole("textbox", { name: "Six-digit code" });
-  await codeInput.waitFor();
-  await codeInput.fill(await readSignInCode(email));
-  await expect(codeInput).toBeHidden();
-}
+export { expect, submitSignIn };
 
 interface OpenOptions<T> {
   account?: AccountState;
