@@ -130,6 +130,5 @@ test("pickers", async ({ page, openApp }) => {
   await captureScreen(page, "preset-sheet");
   await page.getByRole("radio", { name: /^Slow Burn/ }).click();
   await pressButton(page, /^Lorebooks/);
-  await page.getByRole("checkbox", { name: /^The Northern Reaches/ }).click();
   await captureScreen(page, "lorebook-links-sheet");
 });

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from "react";
+import { startTransition, useMemo, useRef, useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../styles/theme";
@@ -53,6 +53,24 @@ function flattenSection<Item>({ key, label, headerRow, items }: ListSection<Item
   return rows;
 }
 
+/** A keystroke renders only this field at once; the rows follow in an interruptible render. */
+function DeferredSearchField(props: {
+  placeholder: string;
+  onChange: (query: string) => void;
+}): ReactElement {
+  const [text, setText] = useState("");
+  return (
+    <SearchField
+      placeholder={props.placeholder}
+      query={text}
+      onChange={nextText => {
+        setText(nextText);
+        startTransition(() => props.onChange(nextText));
+      }}
+    />
+  );
+}
+
 /** Virtualized, grouped rows with a search field and one menu for all of them. */
 export function SearchableList<Item>(props: SearchableListProps<Item>): ReactElement {
   const { sections, searchPlaceholder, getKey, getSearchText, getRowContent, getActions } = props;
@@ -61,17 +79,16 @@ export function SearchableList<Item>(props: SearchableListProps<Item>): ReactEle
   const listRef = useRef<FlashListRef<Row<Item>>>(null);
   const menu = useSheetTarget<EntityActions>();
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
   const itemCount = sections.reduce((count, { items }) => count + items.length, 0);
   const rows = useMemo(
     () =>
       sections.flatMap(section =>
         flattenSection({
           ...section,
-          items: filterByQuery(section.items, deferredQuery, getSearchText)
+          items: filterByQuery(section.items, query, getSearchText)
         })
       ),
-    [sections, deferredQuery, getSearchText]
+    [sections, query, getSearchText]
   );
 
   function renderRow(row: Row<Item>, isFirst: boolean): ReactElement {
@@ -105,9 +122,8 @@ export function SearchableList<Item>(props: SearchableListProps<Item>): ReactEle
     <View style={tw`flex-1 w-full max-w-content self-center`}>
       {(itemCount >= MIN_SEARCHABLE_COUNT || query !== "") && (
         <View style={tw`px-4 pb-2 pt-1`}>
-          <SearchField
+          <DeferredSearchField
             placeholder={searchPlaceholder}
-            query={query}
             onChange={nextQuery => {
               setQuery(nextQuery);
               listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -116,7 +132,7 @@ export function SearchableList<Item>(props: SearchableListProps<Item>): ReactEle
         </View>
       )}
       {rows.length === 0 ? (
-        <NoResultsState query={deferredQuery} />
+        <NoResultsState query={query} />
       ) : (
         <FlashList
           ref={listRef}

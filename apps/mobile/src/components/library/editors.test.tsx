@@ -4,6 +4,7 @@ import {
   createRegexScriptDraft
 } from "@inkfern/formats";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openSettingsItem } from "../../../test/accountScreens";
 import { createPickedFile } from "../../../test/memoryServices";
 import { enterText, pressControl, renderApp } from "../../../test/renderApp";
 
@@ -16,8 +17,7 @@ async function openList(title, seed) {
       return seed(library);
     }
   });
-  await pressControl("Settings");
-  await pressControl(new RegExp(`^${title}`));
+  await openSettingsItem(title);
   return { ...app, store };
 }
 

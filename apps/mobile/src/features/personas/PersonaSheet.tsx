@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, type Choice } from "../../components";
@@ -21,6 +22,7 @@ export function PersonaSheet({ value, onChange, ...sheetProps }: PersonaSheetPro
   const { defaultPersonaId } = usePreferences();
   const defaultChoice: Choice<string | null> = {
     value: null,
+    icon: Star,
     title: t("sheet.followDefault"),
     subtitle: personas.find(({ id }) => id === defaultPersonaId)?.name ?? t("sheet.noDefault")
   };
@@ -28,7 +30,7 @@ export function PersonaSheet({ value, onChange, ...sheetProps }: PersonaSheetPro
     value: id,
     title: name,
     subtitle: toExcerpt(description),
-    leading: <Avatar name={name} avatarId={avatarId} size={36} />
+    leading: <Avatar name={name} avatarId={avatarId} size={32} />
   }));
   const isEmpty = personas.length === 0;
   return (

@@ -120,6 +120,7 @@ export function QuickReplyList({ control, scrollRef }: QuickReplyListProps): Rea
           keyExtractor={({ id }) => String(id)}
           renderItem={renderItem}
           scrollableRef={scrollRef}
+          itemsLayoutTransitionMode="reorder"
           overDrag="vertical"
           dragActivationDelay={0}
           enableActiveItemSnap={false}

@@ -6,7 +6,6 @@ export const editing = {
   nameTaken: "You already have one with this name.",
   fixErrors: "Check the fields marked in red.",
   duplicated: "Added “{{name}}”",
-  deleted: "Deleted “{{name}}”",
   deleteTitle: "Delete “{{name}}”?",
   exportAll: "Export all",
   withoutChanges: "Without your unsaved changes",
