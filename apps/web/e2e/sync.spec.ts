@@ -152,6 +152,7 @@ for (const history of ["never on", "turned off"]) {
     await page.goto(`/character/${character.id}`);
     await page.getByRole("button", { name: "Name, picture and tags" }).click();
     await page.getByRole("textbox", { name: "Name" }).fill("Zephyrine");
+    await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
     await page.getByRole("button", { name: "Save" }).click();
     await page.getByText("Saved").waitFor();
     await page.goto(`/chat/${chat.id}`);

@@ -3,7 +3,7 @@ export const sync = {
   offTitle: "Sync is off",
   switchLabel: "Sync this device",
   switchHint:
-    "Characters, chats, lorebooks, personas, presets, scripts and quick replies are stored on Inkfern’s server and merged with your other devices. Your own keys and unsent drafts never leave this device.",
+    "With sync on, your characters, chats, lorebooks, personas, presets, scripts and quick replies are stored on Inkfern’s server. Your own keys and drafts never sync.",
   status: {
     loading: "Checking…",
     locked: "Your library on every device",
@@ -28,7 +28,7 @@ export const sync = {
     synced: "Last synced: {{time}}"
   },
   explanations: {
-    off: "Your library is only on this device. Turn sync on to merge it with your other devices.",
+    off: "Turn it on to merge this device’s library with your other devices.",
     cloudCopyDeleted: "Everything on this device is still here. Turn sync on to upload it again.",
     offline: "Keep writing. Your changes are saved here and sync when you’re back online.",
     failed: "Your changes are saved on this device. Inkfern will keep trying.",
