@@ -12,6 +12,9 @@ const WORKLET_PATHS = [
   /\/node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables|keyboard-controller)\/.*\.(m?js|tsx?)$/
 ];
 
+// A worklet's source text is read only by the phone's UI runtime.
+const COMPILER_OPTIONS = { omitNativeOnlyData: true };
+
 const ROOT_DIRECTORY = fileURLToPath(new URL("../../..", import.meta.url));
 const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, "node_modules/.cache/worklets");
 const { version: compilerVersion } = createRequire(import.meta.url)(
@@ -25,7 +28,7 @@ async function compileWorklets(source: string, filename: string): Promise<string
     configFile: false,
     sourceMaps: true,
     parserOpts: { plugins: filename.endsWith(".ts") ? ["typescript"] : ["jsx", "typescript"] },
-    plugins: ["react-native-worklets/plugin"]
+    plugins: [["react-native-worklets/plugin", COMPILER_OPTIONS]]
   });
   return JSON.stringify({ code: result?.code, map: result?.map });
 }
@@ -42,7 +45,8 @@ export function createWorkletsPlugin(): Plugin {
       filter: { id: WORKLET_PATHS, code: /worklet|reanimated|gesture-handler/ },
       async handler(source, filename) {
         const relativePath = path.relative(ROOT_DIRECTORY, filename);
-        const cacheKey = [compilerVersion, process.env.NODE_ENV, relativePath, source].join("\n");
+        const settings = [compilerVersion, COMPILER_OPTIONS, process.env.NODE_ENV];
+        const cacheKey = JSON.stringify([settings, relativePath, source]);
         const cachePath = path.join(
           CACHE_DIRECTORY,
           createHash("sha256").update(cacheKey).digest("hex")
