@@ -42,6 +42,7 @@ function StoreErrorGroup(props: { error: unknown; onRetry: () => Promise<void> }
           tone="warning"
           title={t("store.unavailableTitle")}
           subtitle={t("store.unavailableMessage")}
+          subtitleLineCount={0}
         />
       ) : (
         <RetryItem {...props} />
@@ -87,6 +88,7 @@ export function StoreSection({ wallet }: { wallet: Wallet }): ReactElement {
           title={t("pro.title")}
           badge={isPro && <Badge tone="gem" label={t("pro.active")} />}
           subtitle={t("pro.benefits")}
+          subtitleLineCount={0}
           accessory={
             !isPro && (
               <Button

@@ -33,28 +33,26 @@ export const getPurchaseStore = defineAccountSingleton(scope => {
     onWalletChange: getWalletResource(scope).set
   });
 
-  function announceSuccess(message: string): void {
+  /** Shows no toast, which would cover the balance and the plan while they change. */
+  function announceCredit({ gems }: Product): void {
     services.haptics.trigger("success");
-    showToast(message);
-  }
-
-  /** Shows no toast, which would cover the balance while it counts up. */
-  function announceGems(count: number): void {
-    services.haptics.trigger("success");
-    AccessibilityInfo.announceForAccessibility(i18next.t("wallet:purchase.gemsAdded", { count }));
+    AccessibilityInfo.announceForAccessibility(
+      gems
+        ? i18next.t("wallet:purchase.gemsAdded", { count: gems })
+        : i18next.t("wallet:purchase.proStarted")
+    );
   }
 
   return createStore<PurchaseState>()((setState, getState) => ({
-    async purchaseProduct({ id, gems }) {
+    async purchaseProduct(product) {
       if (getState().activeProductId) return;
-      setState({ activeProductId: id, notice: undefined });
+      setState({ activeProductId: product.id, notice: undefined });
       const outcome = await recorder
-        .purchaseProduct(id)
+        .purchaseProduct(product.id)
         .finally(() => setState({ activeProductId: undefined }));
       if (outcome === "cancelled") showToast(i18next.t("wallet:purchase.cancelled"));
-      else if (outcome !== "credited") setState({ notice: outcome });
-      else if (gems) announceGems(gems);
-      else announceSuccess(i18next.t("wallet:purchase.proStarted"));
+      else if (outcome === "credited") announceCredit(product);
+      else setState({ notice: outcome });
     },
 
     dismissFailure() {
@@ -65,14 +63,14 @@ export const getPurchaseStore = defineAccountSingleton(scope => {
       const creditedCount = await recorder.recordInterruptedPurchases();
       if (creditedCount === 0 || !getState().notice) return;
       setState({ notice: undefined });
-      announceSuccess(i18next.t("wallet:purchase.completed"));
+      showToast(i18next.t("wallet:purchase.completed"));
     },
 
     async restorePurchases() {
       const { restoredCount, refusedCount } = await recorder.restorePurchases();
       if (restoredCount > 0) {
         if (getState().notice !== "pending") setState({ notice: undefined });
-        announceSuccess(i18next.t("wallet:restore.restored"));
+        showToast(i18next.t("wallet:restore.restored"));
       } else if (refusedCount > 0) {
         showToast(i18next.t("wallet:restore.refused"), { tone: "warning" });
       } else {

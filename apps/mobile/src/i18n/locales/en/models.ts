@@ -37,7 +37,7 @@ export const models = {
   sheet: {
     subtitle: "Prices are for one reply.",
     lockedTitle: "Bring your own key",
-    lockedMessage: "Chat through your provider and spend no gems"
+    lockedMessage: "Use your provider, spend no gems"
   },
   form: {
     editTitle: "Edit key",
