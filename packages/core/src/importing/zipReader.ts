@@ -6,7 +6,7 @@ import { ImportProblemError } from "./problems";
 // fflate reads a zip only as a whole or from its start. The central directory is parsed here, so
 // that any entry can be read alone; offsets and record layouts follow PKWARE's APPNOTE, section 4.3.
 
-export const MAX_ENTRY_COUNT = 65_535;
+const MAX_ENTRY_COUNT = 65_535;
 const MAX_DIRECTORY_LENGTH = 32 * 1024 * 1024;
 const MAX_COMMENT_LENGTH = 0xffff;
 /** Deflate expands at most 1,032 times, which bounds the output of one step at 17 MB. */
