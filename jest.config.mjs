@@ -11,7 +11,7 @@ const nodeProject = {
   testMatch: ["**/*.test.ts"],
   transform: { "\\.(ts|m?js)$": nodeTransform },
   // These dependencies are published as ES modules only.
-  transformIgnorePatterns: ["node_modules/(?!(uuid|p-limit|yocto-queue|stemmer)/)"]
+  transformIgnorePatterns: ["node_modules/(?!(@exodus/bytes|uuid|p-limit|yocto-queue|stemmer)/)"]
 };
 
 export default {

@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   "react-native",
   "@react-native",
   "@react-navigation",
+  "@exodus/bytes",
   "@gorhom",
   "@shopify",
   "lucide-react-native",

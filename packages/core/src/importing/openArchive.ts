@@ -1,4 +1,5 @@
-import { strFromU8, strToU8 } from "fflate";
+import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { strToU8 } from "fflate";
 import { z } from "zod";
 import { parseJson } from "../completion/parseJson";
 import {
@@ -57,7 +58,7 @@ interface RootContent extends Omit<FileListing, "ignoredCount"> {
 }
 
 async function readJson(source: ImportSource): Promise<unknown> {
-  return parseJson(strFromU8(await readSourceBytes(source)));
+  return parseJson(new TextDecoder().decode(await readSourceBytes(source)));
 }
 
 async function readManifest(source: ImportSource): Promise<Manifest> {

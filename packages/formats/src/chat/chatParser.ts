@@ -1,4 +1,4 @@
-import { DecodeUTF8 } from "fflate";
+import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import type { JsonObject } from "../fields/json";
 import type { ChatDetails, ChatItem, ImportedMessage, ParseResult } from "../library/items";
 import { MAX_CHAT_BYTES } from "../library/limits";
@@ -28,8 +28,7 @@ export function createChatParser(fileName: string): ChatParser {
   let summary: ChatDetails["summary"] = null;
   const firstNames: Partial<Record<ImportedMessage["role"], string>> = {};
   const skipped = { count: 0, firstLineNumber: 0 };
-  let decodedText = "";
-  const decoder = new DecodeUTF8(text => (decodedText = text));
+  const decoder = new TextDecoder();
 
   function readLine(rawLine: string): ImportedMessage[] {
     lineNumber++;
@@ -61,8 +60,8 @@ export function createChatParser(fileName: string): ChatParser {
     push(chunk) {
       inputLength += chunk.length;
       if (inputLength > MAX_CHAT_BYTES) return [];
-      if (typeof chunk === "string") decodedText = chunk;
-      else decoder.push(chunk);
+      const decodedText =
+        typeof chunk === "string" ? chunk : decoder.decode(chunk, { stream: true });
       const text = endsWithCarriageReturn ? decodedText.replace(/^\n/, "") : decodedText;
       if (decodedText !== "") endsWithCarriageReturn = decodedText.endsWith("\r");
       const lines = text.split(text.includes("\r") ? /\r\n?|\n/ : "\n");

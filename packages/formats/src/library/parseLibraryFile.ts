@@ -1,3 +1,4 @@
+import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { strFromU8 } from "fflate";
 import { readCharacter } from "../character/characterJson";
 import { readCharacterPng } from "../character/characterPng";
@@ -74,11 +75,7 @@ function readText(name: string, text: string): LibraryItem {
 
 function decodeText(name: string, bytes: Uint8Array): string {
   rejectOtherBinaryFormats(name, strFromU8(bytes.subarray(0, SIGNATURE_LENGTH), true));
-  try {
-    return strFromU8(bytes);
-  } catch {
-    throw new FormatError(describeInvalidJson(name));
-  }
+  return new TextDecoder().decode(bytes);
 }
 
 function readFile(file: LibraryFile): LibraryItem {
