@@ -6,7 +6,7 @@ export const chatSettings = {
   model: "Model",
   lorebooks: "Lorebooks",
   none: "None",
-  followsDefault: "Follows your default",
+  followsDefault: "Your default",
   lorebooksHint: "Added to the character’s own",
   note: {
     label: "Author’s Note",
