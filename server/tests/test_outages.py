@@ -1,11 +1,18 @@
+from unittest.mock import Mock
+
 import gevent
 import pytest
 from sqlalchemy import make_url, text
+from sqlalchemy.exc import OperationalError
 
 from dev.database import connect_to_maintenance_database
+from inkfern.completion import billed_call
 from inkfern.database import PING_AFTER_IDLE_SECONDS
+from inkfern.wallet.charges import settle_request
 from tests.support.client import UserClient, build_completion, get_error, parse_events, wait_until
 from tests.support.servers import reserve_closed_port
+
+CONNECTION_ERROR = OperationalError(None, None, ConnectionResetError())
 
 
 @pytest.fixture
@@ -65,3 +72,26 @@ def test_server_recovers_from_terminated_database_connections(base_settings, fun
     gevent.sleep(PING_AFTER_IDLE_SECONDS)
 
     assert funded_user.get_balances() == (10, 0)
+
+
+def test_reply_is_delivered_when_its_settlement_commits_without_confirmation(
+    funded_user, monkeypatch
+):
+    def settle_and_lose_connection(*arguments):
+        monkeypatch.undo()
+        settle_request(*arguments)
+        raise CONNECTION_ERROR
+
+    monkeypatch.setattr(billed_call, "settle_request", settle_and_lose_connection)
+
+    assert parse_events(funded_user.complete_chat())[-1]["type"] == "done"
+    assert funded_user.get_balances() == (9, 0)
+
+
+def test_reply_that_cannot_be_settled_is_withheld_and_refunded(funded_user, monkeypatch):
+    monkeypatch.setattr(billed_call, "settle_request", Mock(side_effect=CONNECTION_ERROR))
+    monkeypatch.setattr(billed_call, "SETTLEMENT_TIMEOUT_SECONDS", 0)
+
+    events = parse_events(funded_user.complete_chat())
+
+    assert events == [{"type": "error", "code": "service_unavailable", "refunded": True}]

@@ -25,6 +25,9 @@ logger = logging.getLogger(__name__)
 # bound leaves CPU time for new requests. The first text of a reply is never delayed.
 BATCHES_PER_SECOND = 1000
 MAX_BATCH_INTERVAL_SECONDS = 0.5
+# Longer than a restart of PostgreSQL.
+SETTLEMENT_TIMEOUT_SECONDS = 15
+SETTLEMENT_RETRY_INTERVAL_SECONDS = 0.5
 
 
 def create_upstream_error(cause: str) -> ApiError:
@@ -110,9 +113,7 @@ class BilledCall:
 
     def settle(self) -> None:
         """Make the charge final. No output may reach the client unless this returns."""
-        if self._is_cancelled or not settle_request(
-            self._services, self._charge.user_id, self._charge.request_id
-        ):
+        if not self._settle_with_retries():
             raise create_cancelled_error()
         self.status = RequestStatus.SETTLED
 
@@ -128,6 +129,18 @@ class BilledCall:
             )
         except DATABASE_OUTAGE_ERRORS as error:
             logger.error("Refund deferred to refund_stale_requests: %s", error)
+
+    def _settle_with_retries(self) -> bool:
+        """An attempt that lost its connection may have committed; only a retry can tell."""
+        deadline = time.monotonic() + SETTLEMENT_TIMEOUT_SECONDS
+        while not self._is_cancelled:
+            try:
+                return settle_request(self._services, self._charge.user_id, self._charge.request_id)
+            except DATABASE_OUTAGE_ERRORS:
+                if time.monotonic() > deadline:
+                    raise
+                gevent.sleep(SETTLEMENT_RETRY_INTERVAL_SECONDS)
+        return False
 
     def _take_batch(self, timeout_seconds: float) -> list[UpstreamEvent]:
         """Events that preceded an error are returned before the error is raised."""

@@ -106,10 +106,12 @@ def debit_request(services: Services, charge: Charge) -> None:
 
 
 def settle_request(services: Services, user_id: UUID, request_id: str) -> bool:
-    """Make the charge final. Return false if the request is no longer pending."""
+    """Make the charge final. Return false if it was refunded or cancelled. Idempotent."""
     with services.autocommit_database() as session:
-        billed = finish_pending_request(session, user_id, request_id, RequestStatus.SETTLED)
-    return billed is not None
+        if finish_pending_request(session, user_id, request_id, RequestStatus.SETTLED) is not None:
+            return True
+        billed = session.get(BilledRequest, (user_id, request_id))
+    return billed is not None and billed.status is RequestStatus.SETTLED
 
 
 def refund_request(services: Services, user_id: UUID, request_id: str) -> RequestStatus:
