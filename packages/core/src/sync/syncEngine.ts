@@ -18,7 +18,7 @@ import {
 
 const CYCLE_LOCK = "sync-cycle";
 
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   library: Library;
   api: SyncApi;
   accountId: string;
