@@ -76,6 +76,21 @@ test("follows a growing reply, stays still after a scroll up, and jumps back", a
   await expectScrolledToEnd(page);
 });
 
+test("stays at the end when the viewport is resized", async ({ page, openApp }) => {
+  await openApp(createChatOptions(TEXTS.slice(0, 5)));
+  await expect(page.getByText("Line 4.")).toBeInViewport();
+  for (const [width, height] of [
+    [320, 568],
+    [844, 390],
+    [390, 844],
+    [390, 480]
+  ]) {
+    await page.setViewportSize({ width, height });
+    await scrollAndMeasure(page, 0);
+    await expectScrolledToEnd(page);
+  }
+});
+
 test("pages back without a jump", async ({ page, openApp }) => {
   await openApp(createChatOptions(TEXTS));
   await expect(page.getByText("Line 300.")).toBeInViewport();

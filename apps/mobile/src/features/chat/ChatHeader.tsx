@@ -61,7 +61,7 @@ export function ChatHeader({ modelName }: { modelName: string }): ReactElement {
             label={personaLabel}
             aria-label={t("header.persona", { name: personaLabel })}
             onPress={() => openSheet("persona")}
-            style={tw`max-w-[42%]`}
+            style={tw`shrink`}
           />
           <Button
             {...chipProps}
@@ -69,7 +69,7 @@ export function ChatHeader({ modelName }: { modelName: string }): ReactElement {
             label={modelLabel}
             aria-label={t("header.model", { name: modelLabel })}
             onPress={() => openSheet("model")}
-            style={tw`shrink`}
+            style={tw`max-w-[64%]`}
           />
         </View>
       </View>

@@ -15,7 +15,7 @@ import { useTheme } from "../../../styles/theme";
 import { appendPrice, useChatView } from "../chatView";
 import { GemPrice } from "../GemPrice";
 
-/** Below this window width, the row only fits without padding around its prices. */
+/** Below this window width, the row only fits with less padding around its prices. */
 const MIN_PADDED_WIDTH = 360;
 const ICON_PROPS = { variant: "muted", iconSize: 18 } as const;
 
@@ -41,7 +41,7 @@ function GenerateButton(props: {
     <Touchable
       aria-label={appendPrice(t(`actions.${props.type}`), replyGemCost)}
       onPress={() => void session.generateReply({ type: props.type })}
-      style={tw`min-h-11 min-w-11 flex-row items-center justify-center gap-1 ${width >= MIN_PADDED_WIDTH ? "px-2.5" : ""}`}
+      style={tw`min-h-11 min-w-11 flex-row items-center justify-center gap-1 ${width >= MIN_PADDED_WIDTH ? "px-2.5" : "px-1.5"}`}
     >
       <Icon icon={props.icon} size={18} color="textMuted" />
       <GemPrice gemCount={replyGemCost} />

@@ -101,7 +101,12 @@ export function MessageList(props: MessageListProps): ReactElement {
   );
 
   return (
-    <View role="region" aria-label={t("list.label")} style={tw`flex-1`}>
+    <View
+      role="region"
+      aria-label={t("list.label")}
+      onLayout={scroll.handleViewportLayout}
+      style={tw`flex-1`}
+    >
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -120,8 +125,9 @@ export function MessageList(props: MessageListProps): ReactElement {
         onEndReachedThreshold={1}
         onScroll={scroll.handleScroll}
         scrollEventThrottle={16}
-        onLayout={scroll.handleResize}
-        onContentSizeChange={scroll.handleResize}
+        onScrollBeginDrag={() => scroll.setIsDragging(true)}
+        onScrollEndDrag={() => scroll.setIsDragging(false)}
+        onContentSizeChange={scroll.handleContentResize}
         ListFooterComponent={
           lastMessage && (
             <ActionRow

@@ -7,13 +7,17 @@ const END_TOLERANCE = 8;
 const FOLLOW_DISTANCE = 120;
 const JUMP_BUTTON_DISTANCE = 300;
 
+/** After the viewport is resized, FlashList corrects its offset for this long. */
+const RESIZE_SETTLE_MS = 500;
+
 interface FollowScroll {
   isFarFromEnd: boolean;
   /** Scrolls to the end and follows it from then on. */
   scrollToEnd: () => void;
-  /** For each change of the content's or the list's size. */
-  handleResize: () => void;
+  handleContentResize: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleViewportLayout: () => void;
+  setIsDragging: (isDragging: boolean) => void;
 }
 
 /**
@@ -25,10 +29,11 @@ export function useFollowScroll<T>(
   { startsAtEnd, canFollow }: { startsAtEnd: boolean; canFollow: boolean }
 ): FollowScroll {
   const isFollowing = useRef(startsAtEnd);
-  const previous = useRef({ offset: 0, maxOffset: 0 });
+  const previous = useRef({ offset: 0, maxOffset: 0, width: 0 });
+  const viewport = useRef({ hasLayout: false, resizedAt: 0, isDragging: false });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
-  const handleResize = useCallback(() => {
+  const handleContentResize = useCallback(() => {
     if (isFollowing.current)
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [listRef]);
@@ -36,8 +41,18 @@ export function useFollowScroll<T>(
   const scrollToEnd = useCallback(() => {
     isFollowing.current = true;
     setIsFarFromEnd(false);
-    handleResize();
-  }, [handleResize]);
+    handleContentResize();
+  }, [handleContentResize]);
+
+  function handleViewportLayout(): void {
+    if (viewport.current.hasLayout) viewport.current.resizedAt = Date.now();
+    viewport.current.hasLayout = true;
+    handleContentResize();
+  }
+
+  function setIsDragging(isDragging: boolean): void {
+    viewport.current.isDragging = isDragging;
+  }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
@@ -47,12 +62,25 @@ export function useFollowScroll<T>(
     const lostHeight = Math.max(0, previous.current.maxOffset - maxOffset);
     const hasScrolledUp = offset < previous.current.offset - lostHeight;
     const hasScrolledDown = offset > previous.current.offset;
-    previous.current = { offset, maxOffset };
+    const { width } = nativeEvent.layoutMeasurement;
+    // A scroll event can report a new width before the layout event does.
+    if (previous.current.width > 0 && width !== previous.current.width) handleViewportLayout();
+    previous.current = { offset, maxOffset, width };
 
-    if (hasScrolledUp && distance > END_TOLERANCE) isFollowing.current = false;
+    const { resizedAt, isDragging } = viewport.current;
+    if (!isDragging && Date.now() - resizedAt < RESIZE_SETTLE_MS) {
+      if (distance > END_TOLERANCE) handleContentResize();
+    } else if (hasScrolledUp && distance > END_TOLERANCE) isFollowing.current = false;
     else if (hasScrolledDown && canFollow && distance < FOLLOW_DISTANCE) isFollowing.current = true;
     setIsFarFromEnd(!isFollowing.current && distance > JUMP_BUTTON_DISTANCE);
   }
 
-  return { isFarFromEnd, scrollToEnd, handleResize, handleScroll };
+  return {
+    isFarFromEnd,
+    scrollToEnd,
+    handleContentResize,
+    handleScroll,
+    handleViewportLayout,
+    setIsDragging
+  };
 }
