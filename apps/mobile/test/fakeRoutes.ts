@@ -9,7 +9,7 @@ const CATALOG: ModelCatalog = {
     {
       id: "standard",
       name: "Standard",
-      description: "Quick, lively replies for everyday stories.",
+      description: "Quick, everyday scenes",
       gemCost: 1,
       contextTokens: 16_384,
       maxOutputTokens: 2_048
@@ -17,7 +17,7 @@ const CATALOG: ModelCatalog = {
     {
       id: "large",
       name: "Large",
-      description: "Richer prose and a longer memory.",
+      description: "Richer prose, longer memory",
       gemCost: 3,
       contextTokens: 32_768,
       maxOutputTokens: 4_096

@@ -16,7 +16,7 @@ CATALOG = ModelCatalog(
         OfficialModel(
             id=ModelId.STANDARD,
             name="Standard",
-            description="Quick, lively replies for everyday stories.",
+            description="Quick, everyday scenes",
             gem_cost=1,
             context_tokens=16_384,
             max_output_tokens=2_048,
@@ -24,7 +24,7 @@ CATALOG = ModelCatalog(
         OfficialModel(
             id=ModelId.LARGE,
             name="Large",
-            description="Richer prose and a longer memory.",
+            description="Richer prose, longer memory",
             gem_cost=3,
             context_tokens=32_768,
             max_output_tokens=4_096,
