@@ -22,7 +22,7 @@ export type SessionEnd =
   | { reason: "expired" | "signedOut" }
   | { reason: "deleted"; account: Account; deviceData: "kept" | "erased" | "erasureFailed" };
 
-export type SessionPhase =
+type SessionPhase =
   | { status: "loading" }
   | { status: "failed"; error: unknown }
   | { status: "signedOut"; end?: SessionEnd }

@@ -6,7 +6,6 @@ export const modelScreens: ScreenMap = { Models: ModelsScreen, ProviderKey: Prov
 
 export { describeProviderError } from "./describeProviderError";
 export { getModelCatalogResource, useModelCatalog, useModelCatalogEffects } from "./modelCatalog";
-export type { ModelProblem } from "./modelRefs";
 export { ModelSheet } from "./ModelSheet";
-export { resolveCompletionModel, type CompletionModel } from "./resolveCompletionModel";
+export { resolveCompletionModel } from "./resolveCompletionModel";
 export { useModelSummary } from "./useModelSummary";

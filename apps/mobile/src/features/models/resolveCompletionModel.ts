@@ -8,7 +8,7 @@ import { getModelCatalogResource } from "./modelCatalog";
 import { findOfficialModel, getKeyId, type ModelProblem } from "./modelRefs";
 import { getProviderKeyStore } from "./providerKeys";
 
-export type CompletionModel =
+type CompletionModel =
   | { status: "ready"; source: "official" | "byok"; name: string; client: CompletionClient }
   | { status: "unavailable"; problem: ModelProblem };
 

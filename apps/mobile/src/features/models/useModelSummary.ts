@@ -8,7 +8,7 @@ import { useModelCatalog } from "./modelCatalog";
 import { findOfficialModel, getKeyId, toOfficialRef, type ModelProblem } from "./modelRefs";
 import { useProviderKeys } from "./providerKeys";
 
-export interface ModelSummary {
+interface ModelSummary {
   /** The model in effect; null until the catalog names the default one. */
   modelRef: ModelRef | null;
   source: "official" | "byok";
