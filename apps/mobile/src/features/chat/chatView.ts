@@ -6,7 +6,7 @@ import { i18next } from "../../i18n";
 export type ChatSheetName = "menu" | "persona" | "model" | "memory" | "settings" | "prompt";
 
 /** What the parts of an open chat share. It does not change while typing or streaming. */
-export interface ChatView {
+interface ChatView {
   session: ChatSession;
   setup: BaseChatSetup;
   /** A new object whenever display scripts can give a different result. */
