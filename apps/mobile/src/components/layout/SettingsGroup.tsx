@@ -38,7 +38,7 @@ export function Section({ label, hint, error, children }: SectionProps): ReactEl
   );
 }
 
-export function Separator(): ReactElement {
+function Separator(): ReactElement {
   const { tw } = useTheme();
   return <View style={tw`h-px bg-separator`} />;
 }

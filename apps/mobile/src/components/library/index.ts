@@ -12,6 +12,6 @@ export {
   useRoleChoices,
   useTriggerChoices
 } from "./promptFields";
-export { filterByQuery, MIN_SEARCHABLE_COUNT, sortByName, toExcerpt } from "./search";
+export { filterByQuery, sortByName, toExcerpt } from "./search";
 export { SearchableList, type ListSection } from "./SearchableList";
 export { useEditor, useUniqueNameSchema } from "./useEditor";

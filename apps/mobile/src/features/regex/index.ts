@@ -2,7 +2,7 @@ import type { ScreenMap } from "../../navigation/routes";
 import { RegexScriptListScreen } from "./RegexScriptListScreen";
 import { RegexScriptScreen } from "./RegexScriptScreen";
 
-export { getRegexGuard, loadRegexGuard, useRegexEffects, useRegexGuard } from "./regexGuard";
+export { loadRegexGuard, useRegexEffects, useRegexGuard } from "./regexGuard";
 export { SuspensionBanner } from "./SuspensionBanner";
 
 export const regexScreens: ScreenMap = {

@@ -11,7 +11,7 @@ const getGuardState = defineAccountSingleton(({ library }) => {
 });
 
 /** The guard gets a new revision once its stored suspensions have loaded. */
-export function getRegexGuard(scope: AccountScope): RegexGuard {
+function getRegexGuard(scope: AccountScope): RegexGuard {
   return getGuardState(scope).guard;
 }
 
