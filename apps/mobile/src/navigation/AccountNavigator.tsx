@@ -19,7 +19,7 @@ import { TabNavigator } from "./TabNavigator";
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const SCREENS: ScreenMap = {
-  Tabs: TabNavigator,
+  Tabs: () => TabNavigator,
   ...characterScreens,
   ...chatScreens,
   ...generatorScreens,
@@ -38,11 +38,11 @@ const SCREENS: ScreenMap = {
 export function AccountNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation: "slide_from_right" }}>
-      {Object.entries(SCREENS).map(([name, component]) => (
+      {Object.entries(SCREENS).map(([name, getComponent]) => (
         <Stack.Screen
           key={name}
           name={name as keyof StackRoutes}
-          component={component as ComponentType}
+          getComponent={getComponent as () => ComponentType}
         />
       ))}
     </Stack.Navigator>

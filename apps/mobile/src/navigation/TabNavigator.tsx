@@ -16,7 +16,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tabs.Screen name="Library" component={LibraryScreen} />
-      <Tabs.Screen name="Chats" component={ChatListScreen} />
+      <Tabs.Screen name="Chats" getComponent={() => ChatListScreen} />
     </Tabs.Navigator>
   );
 }

@@ -37,8 +37,11 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-/** The stack screens that a feature contributes. */
-export type ScreenMap = { [Name in keyof StackRoutes]?: ComponentType<ScreenProps<Name>> };
+/**
+ * The stack screens that a feature contributes. Metro loads a module at its first use, so with
+ * getters the phone runs a screen's code only when that screen opens.
+ */
+export type ScreenMap = { [Name in keyof StackRoutes]?: () => ComponentType<ScreenProps<Name>> };
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing contract

@@ -1,7 +1,7 @@
 import type { ScreenMap } from "../../navigation/routes";
 import { ChatScreen } from "./ChatScreen";
 
-export const chatScreens: ScreenMap = { Chat: ChatScreen };
+export const chatScreens: ScreenMap = { Chat: () => ChatScreen };
 
 export { useChatEffects } from "./chatEngine";
 export { toPlainText } from "./markdown/parseBlocks";

@@ -1,4 +1,4 @@
 import type { ScreenMap } from "../../navigation/routes";
 import { GeneratorScreen } from "./GeneratorScreen";
 
-export const generatorScreens: ScreenMap = { Generator: GeneratorScreen };
+export const generatorScreens: ScreenMap = { Generator: () => GeneratorScreen };

@@ -5,4 +5,4 @@ export { ExportAllItem } from "./ExportAllItem";
 export { useExport } from "./useExport";
 export { useFileDropEffects, useStartImport } from "./useStartImport";
 
-export const importScreens: ScreenMap = { Import: ImportScreen };
+export const importScreens: ScreenMap = { Import: () => ImportScreen };

@@ -7,8 +7,8 @@ import { LoreEntryScreen } from "./LoreEntryScreen";
 export { LorebookLinksSheet } from "./LorebookLinksSheet";
 
 export const lorebookScreens: ScreenMap = {
-  Lorebooks: LorebookListScreen,
-  Lorebook: LorebookScreen,
-  LorebookSettings: LorebookSettingsScreen,
-  LoreEntry: LoreEntryScreen
+  Lorebooks: () => LorebookListScreen,
+  Lorebook: () => LorebookScreen,
+  LorebookSettings: () => LorebookSettingsScreen,
+  LoreEntry: () => LoreEntryScreen
 };

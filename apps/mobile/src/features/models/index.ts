@@ -2,7 +2,10 @@ import type { ScreenMap } from "../../navigation/routes";
 import { ModelsScreen } from "./ModelsScreen";
 import { ProviderKeyScreen } from "./ProviderKeyScreen";
 
-export const modelScreens: ScreenMap = { Models: ModelsScreen, ProviderKey: ProviderKeyScreen };
+export const modelScreens: ScreenMap = {
+  Models: () => ModelsScreen,
+  ProviderKey: () => ProviderKeyScreen
+};
 
 export { describeProviderError } from "./describeProviderError";
 export { getModelCatalogResource, useModelCatalog, useModelCatalogEffects } from "./modelCatalog";

@@ -4,4 +4,7 @@ import { PersonaScreen } from "./PersonaScreen";
 
 export { PersonaSheet } from "./PersonaSheet";
 
-export const personaScreens: ScreenMap = { Personas: PersonaListScreen, Persona: PersonaScreen };
+export const personaScreens: ScreenMap = {
+  Personas: () => PersonaListScreen,
+  Persona: () => PersonaScreen
+};

@@ -4,4 +4,7 @@ import { PresetScreen } from "./PresetScreen";
 
 export { PresetSheet } from "./PresetSheet";
 
-export const presetScreens: ScreenMap = { Presets: PresetListScreen, Preset: PresetScreen };
+export const presetScreens: ScreenMap = {
+  Presets: () => PresetListScreen,
+  Preset: () => PresetScreen
+};

@@ -3,6 +3,6 @@ import { QuickReplySetListScreen } from "./QuickReplySetListScreen";
 import { QuickReplySetScreen } from "./QuickReplySetScreen";
 
 export const quickReplyScreens: ScreenMap = {
-  QuickReplySets: QuickReplySetListScreen,
-  QuickReplySet: QuickReplySetScreen
+  QuickReplySets: () => QuickReplySetListScreen,
+  QuickReplySet: () => QuickReplySetScreen
 };

@@ -6,6 +6,6 @@ export { loadRegexGuard, useRegexEffects, useRegexGuard } from "./regexGuard";
 export { SuspensionBanner } from "./SuspensionBanner";
 
 export const regexScreens: ScreenMap = {
-  RegexScripts: RegexScriptListScreen,
-  RegexScript: RegexScriptScreen
+  RegexScripts: () => RegexScriptListScreen,
+  RegexScript: () => RegexScriptScreen
 };

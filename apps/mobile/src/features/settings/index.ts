@@ -4,9 +4,9 @@ import { PrivacyScreen } from "./PrivacyScreen";
 import { SettingsScreen } from "./SettingsScreen";
 
 export const settingsScreens: ScreenMap = {
-  Settings: SettingsScreen,
-  Privacy: PrivacyScreen,
-  DeleteAccount: DeleteAccountScreen
+  Settings: () => SettingsScreen,
+  Privacy: () => PrivacyScreen,
+  DeleteAccount: () => DeleteAccountScreen
 };
 
 export { PrivacyScreen };

@@ -1,7 +1,7 @@
 import type { ScreenMap } from "../../navigation/routes";
 import { WalletScreen } from "./WalletScreen";
 
-export const walletScreens: ScreenMap = { Wallet: WalletScreen };
+export const walletScreens: ScreenMap = { Wallet: () => WalletScreen };
 
 export { DailyClaimCard } from "./DailyClaimCard";
 export { describePlan } from "./describePlan";
