@@ -108,9 +108,9 @@ export function prepareDisplayText(
 ): string {
   const random = createSeededRandom(`${index}:${context.chat.id}`);
   const environment = createScriptEnvironment({ ...context, random });
-  const placement = PLACEMENTS[source];
+  const target = { placement: PLACEMENTS[source], isTransient: isStreaming };
   // Imported chats store their greetings unexpanded.
   let output = index === 0 ? expandMacros(text, environment.macros) : text;
-  if (isStreaming) output = applyRegexScripts(output, { placement, mode: "stored" }, environment);
-  return applyRegexScripts(output, { placement, mode: "display", depth }, environment);
+  if (isStreaming) output = applyRegexScripts(output, { ...target, mode: "stored" }, environment);
+  return applyRegexScripts(output, { ...target, mode: "display", depth }, environment);
 }

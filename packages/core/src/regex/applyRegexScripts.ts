@@ -14,6 +14,8 @@ interface ScriptTarget {
   mode: "stored" | "edited" | "display" | "prompt";
   /** 0 is the last message that is not hidden. Absent skips the depth limits. */
   depth?: number;
+  /** Whether the text is about to be replaced, as a reply in progress is. */
+  isTransient?: boolean;
 }
 
 /** The enabled scripts that apply with these owners, in the order in which they run. */
@@ -56,7 +58,7 @@ export function applyRegexScripts(
     if (output === "" || !appliesToTarget(script, target)) continue;
     const { pattern } = compileScript(script, macros);
     if (!pattern) continue;
-    const matches = guard.findMatches(pattern, getScriptOwner(script), output);
+    const matches = guard.findMatches(pattern, getScriptOwner(script), output, target.isTransient);
     output = replaceMatches(output, matches, script, macros);
   }
   return output;

@@ -17,6 +17,8 @@ export interface Pattern {
    * "unsafe": as "unbounded", and a short text can block the engine.
    */
   risk: "bounded" | "unbounded" | "unsafe";
+  /** Whether a search in `text` can exceed `MAX_STEP_COUNT`. This test takes linear time. */
+  mayBlock(text: string): boolean;
   /** Only `RegexGuard` calls this. */
   findMatches: Engine;
 }
@@ -31,30 +33,31 @@ function hasMoreMatches(text: string, globalRegex: RegExp, limit: number): boole
   return true;
 }
 
+function createBoundedPattern(findMatches: Engine): Pattern {
+  return { risk: "bounded", mayBlock: () => false, findMatches };
+}
+
 function createPattern(regex: RegExp): Pattern {
   const { backtrackingBits, hasUnboundedQuantifier, prefixSource } = analyzePattern(regex);
   const builtInEngine = createBuiltInEngine(regex);
   const backtracks = backtrackingBits >= UNBOUNDED_QUANTIFIER_BITS;
-  if (!backtracks && !hasUnboundedQuantifier)
-    return { risk: "bounded", findMatches: builtInEngine };
+  if (!backtracks && !hasUnboundedQuantifier) return createBoundedPattern(builtInEngine);
 
-  const linearEngine = createLinearEngine(regex);
-  if (!linearEngine) {
-    const risk = backtrackingBits >= UNSAFE_BITS ? "unsafe" : backtracks ? "unbounded" : "bounded";
-    return { risk, findMatches: builtInEngine };
-  }
-
-  // The linear engine is far slower on ordinary text, so it runs only where it is needed.
   const prefix = new RegExp(prefixSource, `${regex.flags.replace("g", "")}g`);
-  const needsLinearEngine = (text: string): boolean => {
+  const mayBlock = (text: string): boolean => {
     if (backtrackingBits >= POLYNOMIAL_BITS) return hasMoreMatches(text, prefix, 0);
     const maxStartCount = MAX_STEP_COUNT / text.length;
     return text.length > maxStartCount && hasMoreMatches(text, prefix, maxStartCount);
   };
-  return {
-    risk: "bounded",
-    findMatches: text => (needsLinearEngine(text) ? linearEngine : builtInEngine)(text)
-  };
+
+  // The linear engine is far slower on ordinary text, so it runs only where it is needed.
+  const linearEngine = createLinearEngine(regex);
+  if (linearEngine) {
+    return createBoundedPattern(text => (mayBlock(text) ? linearEngine : builtInEngine)(text));
+  }
+  if (!backtracks) return createBoundedPattern(builtInEngine);
+  const risk = backtrackingBits >= UNSAFE_BITS ? "unsafe" : "unbounded";
+  return { risk, mayBlock, findMatches: builtInEngine };
 }
 
 function compilePattern(source: string, flags: string): CompilationResult {

@@ -101,6 +101,45 @@ test("probes a pattern once for all renders", async () => {
   expect(write).not.toHaveBeenCalled();
 });
 
+describe("a later render of a text that may block the pattern", () => {
+  const longText = `${"a".repeat(5000)}b`;
+
+  async function loadProbedGuard(store) {
+    const guard = await loadGuard(store);
+    guard.findMatches(unboundedPattern, owner, "ab");
+    await waitForRevision(guard);
+    return guard;
+  }
+
+  test("gets its matches after a probe of that text", async () => {
+    const guard = await loadProbedGuard(new MemoryKeyValueStore());
+    expect(guard.findMatches(unboundedPattern, owner, longText)).toEqual([]);
+    await waitForRevision(guard);
+    expect(guard.findMatches(unboundedPattern, owner, longText)).toHaveLength(1);
+  });
+
+  test("suspends the pattern after the first termination", async () => {
+    const store = new MemoryKeyValueStore();
+    const guard = await loadProbedGuard(store);
+    const findMatches = () => {
+      store.remainingWriteCount = 0;
+      return [];
+    };
+    guard.findMatches({ ...unboundedPattern, findMatches }, owner, longText);
+    await waitForRevision(guard);
+    const restartedGuard = await loadGuard(store.openTab());
+    expect(restartedGuard.takeNotices()).toEqual([{ ...owner, reason: "runningAtTermination" }]);
+  });
+
+  test("is neither searched nor probed while the text is transient", async () => {
+    const store = new MemoryKeyValueStore();
+    const guard = await loadProbedGuard(store);
+    const runExclusive = jest.spyOn(store, "runExclusive");
+    expect(guard.findMatches(unboundedPattern, owner, longText, true)).toEqual([]);
+    expect(runExclusive).not.toHaveBeenCalled();
+  });
+});
+
 test("keeps running patterns when the disk is full", async () => {
   const store = new MemoryKeyValueStore();
   store.remainingWriteCount = 0;

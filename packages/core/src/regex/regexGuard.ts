@@ -1,3 +1,4 @@
+import { hashText } from "../macros";
 import type { Pattern } from "./compilePattern";
 import type { PatternMatch } from "./engines";
 import {
@@ -16,12 +17,13 @@ const TIMEOUT_MS = 500;
 
 /** The "unbounded" and "unsafe" patterns that passed a probe, and those that wait for one. */
 interface ProbeState {
-  probedSources: Set<string>;
+  /** The hashes of the texts that each pattern source was probed on. */
+  probedTexts: Map<string, Set<number>>;
   pendingProbes: Map<string, { pattern: Pattern; owner: PatternOwner; texts: Set<string> }>;
 }
 
 function createProbeState(): ProbeState {
-  return { probedSources: new Set(), pendingProbes: new Map() };
+  return { probedTexts: new Map(), pendingProbes: new Map() };
 }
 
 /**
@@ -87,7 +89,7 @@ export class RegexGuard {
     const record: PatternRecord = { owner: { type, name, source }, status: "allowed" };
     this.records.set(source, record);
     this.excessTimes.delete(source);
-    this.renderState.probedSources.delete(source);
+    this.renderState.probedTexts.delete(source);
     this.notifyListeners();
     await this.store.saveRecord(record);
   }
@@ -113,17 +115,31 @@ export class RegexGuard {
 
   /**
    * Returns no matches while `pattern` is suspended or waits for a probe. Outside `run`, as in a
-   * render, the probe starts by itself, once per app start, and ends with a new revision.
+   * render, the probe starts by itself and ends with a new revision. Renders probe a pattern at
+   * its first use, and again on each text that may block it.
+   *
+   * With `isTransient`, as for a reply in progress, such a text gets no probe and no matches.
    */
-  findMatches(pattern: Pattern, owner: PatternOwner, text: string): PatternMatch[] {
+  findMatches(
+    pattern: Pattern,
+    owner: PatternOwner,
+    text: string,
+    isTransient = false
+  ): PatternMatch[] {
     const reason = this.getSuspensionReason(owner.source, pattern);
     if (reason) {
       if (!this.records.has(owner.source)) this.suspendPattern(owner, reason);
       return [];
     }
     const state = this.taskState ?? this.renderState;
-    if (pattern.risk === "bounded" || state.probedSources.has(owner.source)) {
-      return this.searchWithTimeout(pattern, owner, text);
+    if (pattern.risk === "bounded") return this.searchWithTimeout(pattern, owner, text);
+    const probedHashes = state.probedTexts.get(owner.source);
+    if (probedHashes) {
+      // A repeated task can produce new random texts, so a probe for each would never end.
+      const isSafe =
+        state === this.taskState || !pattern.mayBlock(text) || probedHashes.has(hashText(text));
+      if (isSafe) return this.searchWithTimeout(pattern, owner, text);
+      if (isTransient) return [];
     }
 
     const startsProbes = state === this.renderState && state.pendingProbes.size === 0;
@@ -134,14 +150,16 @@ export class RegexGuard {
     return [];
   }
 
-  private async runProbes({ pendingProbes, probedSources }: ProbeState): Promise<void> {
+  private async runProbes({ pendingProbes, probedTexts }: ProbeState): Promise<void> {
     for (const [source, { pattern, owner, texts }] of pendingProbes) {
       await this.store.runWithMarker(owner, () => {
+        const probedHashes = probedTexts.get(source) ?? new Set();
         for (const text of texts) {
           if (this.getSuspensionReason(source, pattern)) break;
           this.searchWithTimeout(pattern, owner, text);
+          probedHashes.add(hashText(text));
         }
-        probedSources.add(source);
+        probedTexts.set(source, probedHashes);
       });
       pendingProbes.delete(source);
     }
