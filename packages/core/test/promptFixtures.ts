@@ -39,6 +39,12 @@ export function createMessages(texts: string[]) {
   });
 }
 
+/** Recalled messages, the last of which has `lastIndex`. */
+export function createChunk(texts: string[], lastIndex: number) {
+  const firstIndex = lastIndex - texts.length + 1;
+  return createMessages(texts).map(message => ({ ...message, index: firstIndex + message.index }));
+}
+
 type Overrides = Partial<Omit<PromptInput, "chat" | "character" | "persona" | "preset">> & {
   [Name in "chat" | "character" | "persona" | "preset"]?: Partial<PromptInput[Name]>;
 };

@@ -1,6 +1,6 @@
 import type { Message, ModelRef, Swipe } from "@inkfern/formats";
 import type { CompletionClient, CompletionError } from "../completion";
-import type { PromptTooLarge, RecalledChunk } from "../prompt";
+import type { PromptTooLarge, MessageChunk } from "../prompt";
 import type { RegexGuard } from "../regex";
 import type { Library } from "../storage";
 
@@ -25,7 +25,7 @@ export interface ChatEnvironment {
   recall(
     chatId: string,
     query: { messages: readonly Message[]; firstHistoryIndex: number; signal: AbortSignal }
-  ): Promise<readonly RecalledChunk[]>;
+  ): Promise<readonly MessageChunk[]>;
   onReplyComplete(chatId: string): void;
 }
 

@@ -1,5 +1,5 @@
 import type { Message } from "@inkfern/formats";
-import { assemblePrompt, type PromptResult, type RecalledChunk } from "../prompt";
+import { assemblePrompt, type PromptResult, type MessageChunk } from "../prompt";
 import type { RegexGuard } from "../regex";
 import type { Library } from "../storage";
 import { addUserMessage, loadChatContext, type PromptModel } from "./chatContext";
@@ -14,7 +14,7 @@ interface PreviewOptions {
   recall?: (query: {
     messages: readonly Message[];
     firstHistoryIndex: number;
-  }) => Promise<readonly RecalledChunk[]>;
+  }) => Promise<readonly MessageChunk[]>;
 }
 
 /** The chat's next prompt; nothing is stored. Undefined when the chat is deleted. */

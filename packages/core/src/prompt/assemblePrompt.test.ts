@@ -1,4 +1,5 @@
 import {
+  createChunk,
   createLorebook,
   createMessages,
   createPromptInput,
@@ -37,7 +38,7 @@ test("sends the parts in the fixed order", async () => {
     summary: "They met.",
     messages: createMessages(["Welcome.", "A boat!"]),
     chatLength: 50,
-    recall: async () => [{ text: "Long ago.", messageRange: [-4, -1] }]
+    recall: async () => [createChunk(["Long ago."], -1)]
   });
   expect(contents).toEqual([
     "Main.",
@@ -45,7 +46,7 @@ test("sends the parts in the fixed order", async () => {
     "Odile keeps the lamp.\n\nDry.\n\nDusk.",
     "<lore>Fact1.\nFact0.</lore>",
     "Summary of the story so far:\nThey met.",
-    "Earlier in this story:\nLong ago.",
+    "Earlier in this story:\nuser: Long ago.",
     "[Example]\nTamsin: Rain?\nOdile: At four.",
     "Welcome.",
     "A boat!",

@@ -1,10 +1,9 @@
 import { getVariableState } from "../macros";
 import { resolveTokenLimits } from "../tokens";
-import type { HistorySegment } from "./history";
 import { createPromptLayout, type PromptLayout } from "./promptLayout";
 import type { PromptInput, PromptResult, PromptTooLarge } from "./promptTypes";
+import { selectHistoryAndRecall } from "./recall";
 import {
-  createSegments,
   groupIntoParts,
   insertInjections,
   sumTokens,
@@ -14,12 +13,8 @@ import {
 
 /** Of the prompt budget. */
 const LORE_SHARE = 0.25;
-/** Of the tokens that the fixed parts leave. */
-const RECALL_SHARE = 0.25;
-const MAX_RECALLED_CHUNK_COUNT = 4;
 /** Large fixed parts can reduce the reply limit to this value. */
 const MIN_REPLY_TOKENS = 256;
-const RECALL_HEADING = "Earlier in this story:";
 
 function listFixedSegments(layout: PromptLayout): Segment[] {
   return [...layout.leading, ...layout.historyHeading, ...layout.injections, ...layout.trailing];
@@ -60,35 +55,6 @@ function describeOverflow(
   };
 }
 
-/** Divides `tokenBudget` between the history, newest first, and chunks from before it. */
-async function selectHistory(
-  layout: PromptLayout,
-  tokenBudget: number,
-  recall: PromptInput["recall"]
-): Promise<{ history: HistorySegment[]; recalled: Segment[] }> {
-  const history = takeWithinBudget(layout.history, tokenBudget);
-  const holdsWholeChat = layout.isHistoryComplete && history.length === layout.history.length;
-  const reservedCount = takeWithinBudget(history, tokenBudget * (1 - RECALL_SHARE)).length;
-  const reservedHistory = history.slice(0, Math.max(reservedCount, 1));
-  const oldestMessage = reservedHistory.at(-1)?.message;
-  if (!recall || holdsWholeChat || !oldestMessage) return { history, recalled: [] };
-
-  const candidates = (await recall(oldestMessage.index))
-    .slice(0, MAX_RECALLED_CHUNK_COUNT)
-    .flatMap(({ text, messageRange: [, lastIndex] }) =>
-      createSegments("recall", `${RECALL_HEADING}\n${text}`).map(item => ({ ...item, lastIndex }))
-    );
-  const recalled = takeWithinBudget(candidates, tokenBudget - sumTokens(reservedHistory)).sort(
-    (a, b) => a.lastIndex - b.lastIndex
-  );
-  // The history takes back the unused reserve, as far as it repeats no recalled message.
-  const lastRecalledIndex = recalled.at(-1)?.lastIndex ?? -Infinity;
-  const extendedHistory = takeWithinBudget(history, tokenBudget - sumTokens(recalled)).filter(
-    ({ message }, depth) => depth < reservedHistory.length || message.index > lastRecalledIndex
-  );
-  return { history: extendedHistory, recalled };
-}
-
 /** Builds the request of one generation. Deterministic given `input.random` and `input.now`. */
 export async function assemblePrompt(input: PromptInput): Promise<PromptResult> {
   const limits = resolveTokenLimits(input.preset, input.modelLimits ?? null);
@@ -105,7 +71,7 @@ export async function assemblePrompt(input: PromptInput): Promise<PromptResult> 
   }
 
   const freeTokens = contextSize - maxTokens - sumTokens(listFixedSegments(layout));
-  const { history, recalled } = await selectHistory(layout, freeTokens, input.recall);
+  const { history, recalled } = await selectHistoryAndRecall(input, layout, freeTokens);
   const exampleBudget = freeTokens - sumTokens(history) - sumTokens(recalled);
   const segments = [
     ...layout.leading,
@@ -123,6 +89,7 @@ export async function assemblePrompt(input: PromptInput): Promise<PromptResult> 
     contextSize,
     maxTokens,
     historyMessageCount: history.length,
+    recalledChunks: recalled.map(({ chunk }) => chunk),
     activatedLore: layout.lore.activated,
     overBudgetLore: layout.lore.overBudget,
     loreTimers: layout.lore.timers,

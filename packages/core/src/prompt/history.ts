@@ -18,6 +18,17 @@ interface HistoryWindow {
   isComplete: boolean;
 }
 
+/** The text of `message` in a prompt: after macros and prompt-only scripts. */
+export function preparePromptText(
+  message: ContextMessage,
+  depth: number,
+  environment: ScriptEnvironment
+): string {
+  const text = expandMacros(getMessageText(message), environment.macros);
+  const target = { placement: PLACEMENTS[message.role], mode: "prompt", depth } as const;
+  return applyRegexScripts(text, target, environment);
+}
+
 /** The last `contextSize` tokens of the chat, after prompt-only scripts. */
 export function readHistory(input: PromptInput, environment: ScriptEnvironment): HistoryWindow {
   // Old messages are read for every prompt, so their macros must not change variables.
@@ -30,10 +41,8 @@ export function readHistory(input: PromptInput, environment: ScriptEnvironment):
   let depth = input.generationType === "continue" ? -1 : 0;
 
   for (const message of [...input.messages].reverse()) {
-    const storedText = getMessageText(message);
-    if (message.hidden || storedText === "") continue;
-    const target = { placement: PLACEMENTS[message.role], mode: "prompt", depth: depth++ } as const;
-    const text = applyRegexScripts(expandMacros(storedText, macros), target, historyEnvironment);
+    if (message.hidden || getMessageText(message) === "") continue;
+    const text = preparePromptText(message, depth++, historyEnvironment);
     const name = message.role === "system" ? "" : message.name || defaultNames[message.role];
     const namedText = name === "" || text.trim() === "" ? text : `${name}: ${text}`;
     const content = input.preset.prefixesNames ? namedText : text;

@@ -8,11 +8,11 @@ export {
 export type {
   AssembledPrompt,
   ChatContext,
+  MessageChunk,
   PromptInput,
-  PromptMessage,
   PromptPart,
   PromptPartType,
   PromptResult,
-  PromptTooLarge,
-  RecalledChunk
+  PromptTooLarge
 } from "./promptTypes";
+export { formatChunk } from "./recall";

@@ -1,5 +1,11 @@
 import fc from "fast-check";
-import { createLorebook, createMessages, createPromptInput } from "../../test/promptFixtures";
+import {
+  createChunk,
+  createLorebook,
+  createMessages,
+  createPromptInput,
+  createScript
+} from "../../test/promptFixtures";
 import { estimateMessageTokenCount } from "../tokens";
 import { assemblePrompt } from ".";
 
@@ -80,8 +86,25 @@ describe("recall", () => {
     expect(recall).toHaveBeenCalledWith(29);
   });
 
+  test("expands macros without changing variables", async () => {
+    const recall = async () => [createChunk(["I am {{user}}.{{.a = 1}}"], 3)];
+    const prompt = await assembleChat(40, { recall });
+    expect(prompt.recalledChunks).toEqual([{ text: "user: I am Tamsin.", messageRange: [3, 3] }]);
+    expect(prompt.variables).toEqual({});
+  });
+
+  test("applies prompt-only scripts by role and depth", async () => {
+    const recall = async () => [createChunk(["[secret]", "[secret] Yes.", "[secret] No."], 3)];
+    const scripts = [
+      createScript({ findRegex: "\\[secret] ?", promptOnly: true, placement: ["input"] }),
+      createScript({ findRegex: "Yes", promptOnly: true, maxDepth: 5 })
+    ];
+    const prompt = await assembleChat(40, { recall, scripts });
+    expect(prompt.recalledChunks[0].text).toBe("assistant: [secret] Yes.\nuser: No.");
+  });
+
   test("keeps recalled messages out of the history", async () => {
-    const recall = async () => [{ text: "Chunk.", messageRange: [24, 27] }];
+    const recall = async () => [createChunk(["Chunk."], 27)];
     const prompt = await assembleChat(40, { recall });
     expect(getPartTypes(prompt)).toEqual(["recall", "history"]);
     expect(prompt.historyMessageCount).toBe(12);
@@ -99,7 +122,7 @@ test("the prompt and the reply always fit the context", async () => {
         exampleMessages: fixed.join("<START>")
       },
       lorebooks: { chat: [book], character: [], global: [] },
-      recall: async () => optional.map(text => ({ text, messageRange: [-2, -1] }))
+      recall: async () => optional.map(text => createChunk([text], -1))
     });
     fc.pre(prompt.type === "assembled");
     const counts = prompt.messages.map(({ content }) => estimateMessageTokenCount(content));

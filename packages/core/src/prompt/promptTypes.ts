@@ -9,7 +9,7 @@ import type {
   Role
 } from "@inkfern/formats";
 import type { ActivatedLore, LorebooksBySource, TriggeredLore } from "../lore";
-import type { MacroSource, VariableState } from "../macros";
+import type { ContextMessage, MacroSource, VariableState } from "../macros";
 import type { RegexGuard } from "../regex";
 
 /** What macros and regex scripts need. Nothing in it is mutated. */
@@ -23,6 +23,10 @@ export interface ChatContext extends MacroSource {
   regexGuard: RegexGuard;
 }
 
+/** Consecutive messages that vector memory recalls together, oldest first. */
+export type MessageChunk = readonly ContextMessage[];
+
+/** A `MessageChunk` as it is sent. */
 export interface RecalledChunk {
   text: string;
   /** The `index` of the chunk's first and last message. */
@@ -43,7 +47,7 @@ export interface PromptInput extends ChatContext {
    * Vector memory: the chunks, best first, that end before `firstHistoryIndex`, the `index` of
    * the oldest message in the prompt. Not called while the whole chat fits.
    */
-  recall?: (firstHistoryIndex: number) => Promise<readonly RecalledChunk[]>;
+  recall?: (firstHistoryIndex: number) => Promise<readonly MessageChunk[]>;
 }
 
 export interface PromptMessage {
@@ -88,6 +92,8 @@ export interface AssembledPrompt extends VariableState {
   maxTokens: number;
   /** The number of chat messages in the prompt. */
   historyMessageCount: number;
+  /** Oldest first. */
+  recalledChunks: RecalledChunk[];
   activatedLore: ActivatedLore[];
   overBudgetLore: TriggeredLore[];
   loreTimers: LoreTimer[];

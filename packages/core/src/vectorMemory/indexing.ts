@@ -1,3 +1,4 @@
+import { formatChunk } from "../prompt";
 import { createYieldPoint } from "../scheduling";
 import type { Change, Library } from "../storage";
 import { getChunkIndex, readChunk } from "./chunks";
@@ -65,7 +66,7 @@ async function embedChunk(library: Library, chatId: string, staleKey: string): P
   return [
     {
       key: getEmbeddingPrefix(chatId) + chunkIndex,
-      value: chunk ? encodeEmbedding(chunk.text) : null
+      value: chunk.length > 0 ? encodeEmbedding(formatChunk(chunk)) : null
     },
     { key: staleKey, value: null }
   ];

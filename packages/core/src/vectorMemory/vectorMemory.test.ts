@@ -3,7 +3,7 @@ import { MemoryKeyValueStore } from "../../test/memoryKeyValueStore";
 import { openMemoryLibrary, seedChat } from "../../test/memoryLibrary";
 import { createPromptInput } from "../../test/promptFixtures";
 import { createSeededRandom } from "../macros";
-import { assemblePrompt } from "../prompt";
+import { assemblePrompt, formatChunk } from "../prompt";
 import { CancelledError } from "../scheduling";
 import { deleteChat, getMessageKey, StorageWriteError } from "../storage";
 import { VectorMemory } from "./vectorMemory";
@@ -22,12 +22,17 @@ async function setUp(texts = createTexts(100)) {
   const chatId = (await seedChat(library, texts)).chat.id;
   await library.chats.update(chatId, { vectorMemory: true });
   const messages = await library.messages.getPageAfter(chatId, { limit: texts.length });
-  const recallFrom = (instance, question, options = {}) =>
-    instance.recall(chatId, {
+  async function recallFrom(instance, question, options = {}) {
+    const chunks = await instance.recall(chatId, {
       messages: [createMessageDraft(question, { chatId, index: texts.length, role: "user" })],
       firstHistoryIndex: texts.length,
       ...options
     });
+    return chunks.map(chunk => ({
+      text: formatChunk(chunk),
+      messageRange: [chunk[0].index, chunk.at(-1).index]
+    }));
+  }
   return {
     store,
     library,

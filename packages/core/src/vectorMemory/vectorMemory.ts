@@ -1,4 +1,4 @@
-import type { RecalledChunk } from "../prompt";
+import type { MessageChunk } from "../prompt";
 import type { Library } from "../storage";
 import { getChunkIndex, readChunk } from "./chunks";
 import type { Embedding } from "./embedding";
@@ -41,13 +41,13 @@ export class VectorMemory {
   async recall(
     chatId: string,
     { messages, firstHistoryIndex, signal }: RecallRequest
-  ): Promise<RecalledChunk[]> {
+  ): Promise<MessageChunk[]> {
     await updateIndex(this.library, chatId, { signal });
-    const chunks: RecalledChunk[] = [];
+    const chunks: MessageChunk[] = [];
     for (const chunkIndex of rankChunks(await this.getEmbeddings(chatId), buildQuery(messages))) {
       if (chunkIndex > getChunkIndex(firstHistoryIndex)) continue;
       const chunk = await readChunk(this.library.database, chatId, chunkIndex);
-      if (chunk && chunk.messageRange[1] < firstHistoryIndex) chunks.push(chunk);
+      if ((chunk.at(-1)?.index ?? Infinity) < firstHistoryIndex) chunks.push(chunk);
       if (chunks.length === RECALLED_CHUNK_COUNT) break;
     }
     return chunks;

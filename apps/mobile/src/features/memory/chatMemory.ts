@@ -1,6 +1,6 @@
 import type { CompletionClient } from "@inkfern/core/completion";
 import { Summarizer } from "@inkfern/core/memory";
-import type { RecalledChunk } from "@inkfern/core/prompt";
+import type { MessageChunk } from "@inkfern/core/prompt";
 import { VectorMemory, type RecallRequest } from "@inkfern/core/vectorMemory";
 import type { ModelRef } from "@inkfern/formats";
 import { defineAccountSingleton, useAccountScope, type AccountScope } from "../../session";
@@ -11,7 +11,7 @@ interface ChatMemory {
   summarizer: Summarizer;
   vectorMemory: VectorMemory;
   /** Empty unless the plan is Pro and the chat has vector memory switched on. */
-  recall: (chatId: string, request: RecallRequest) => Promise<RecalledChunk[]>;
+  recall: (chatId: string, request: RecallRequest) => Promise<MessageChunk[]>;
   /** Runs in the background; the Memory sheet shows a failure. */
   summarizeIfDue: (chatId: string) => void;
 }

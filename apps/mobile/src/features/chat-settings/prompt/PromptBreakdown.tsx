@@ -1,5 +1,5 @@
 import type { ActivatedLore, TriggeredLore } from "@inkfern/core/lore";
-import type { AssembledPrompt, RecalledChunk } from "@inkfern/core/prompt";
+import type { AssembledPrompt } from "@inkfern/core/prompt";
 import FileText from "lucide-react-native/icons/file-text";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,12 +15,7 @@ import { PromptTextViewer, type PromptDocument } from "./PromptTextViewer";
 /** A sheet does not virtualize its rows. */
 const MAX_LORE_ROW_COUNT = 12;
 
-interface PromptBreakdownProps {
-  prompt: AssembledPrompt;
-  recalledChunks: readonly RecalledChunk[];
-}
-
-export function PromptBreakdown({ prompt, recalledChunks }: PromptBreakdownProps): ReactElement {
+export function PromptBreakdown({ prompt }: { prompt: AssembledPrompt }): ReactElement {
   const { t } = useTranslation(["chatSettings", "common"]);
   const { tw } = useTheme();
   const [document, openDocument] = useState<PromptDocument>();
@@ -68,9 +63,9 @@ export function PromptBreakdown({ prompt, recalledChunks }: PromptBreakdownProps
         items={prompt.overBudgetLore}
         onOpen={openDocument}
       />
-      {recalledChunks.length > 0 && (
+      {prompt.recalledChunks.length > 0 && (
         <SettingsGroup label={t("prompt.parts.recall")}>
-          {recalledChunks.map(({ text, messageRange: [first, last] }) => {
+          {prompt.recalledChunks.map(({ text, messageRange: [first, last] }) => {
             const label = t("prompt.recallRange", { first: first + 1, last: last + 1 });
             const title = t("prompt.parts.recall");
             return (

@@ -39,9 +39,8 @@ function PromptContent({ chatId }: { chatId: string }): ReactElement {
   );
   return (
     <LoadableView loadable={loadable} onRetry={loadable.reload}>
-      {preview => {
-        if (!preview) return <NotFoundState />;
-        const { prompt, recalledChunks } = preview;
+      {prompt => {
+        if (!prompt) return <NotFoundState />;
         const { tokenCount, contextSize } = prompt;
         if (prompt.type === "tooLarge") return <TooLargeNotice overflow={prompt} />;
         return (
@@ -49,7 +48,7 @@ function PromptContent({ chatId }: { chatId: string }): ReactElement {
             <Text variant="caption" color="textMuted" style={tw`-mt-4`}>
               {t("prompt.usage", { tokenCount, contextSize })}
             </Text>
-            <PromptBreakdown prompt={prompt} recalledChunks={recalledChunks} />
+            <PromptBreakdown prompt={prompt} />
           </>
         );
       }}
