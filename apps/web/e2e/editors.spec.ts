@@ -81,7 +81,7 @@ test.describe("lorebooks", () => {
     };
     const { item } = parseLibraryFile({
       name: "Harrow.json",
-      text: JSON.stringify({ entries: { 7: source } })
+      bytes: Buffer.from(JSON.stringify({ entries: { 7: source } }))
     });
     await openApp({
       seed: library => library.lorebooks.create(item.lorebook),

@@ -10,19 +10,15 @@ export {
   toSafeFileName,
   withUniqueName
 } from "./library/names";
-export { parseLibraryFile, type LibraryFile } from "./library/parseLibraryFile";
-export {
-  FormatError,
-  type ImportError,
-  type ImportWarning,
-  type UnsupportedKind
-} from "./library/problems";
+export { parseLibraryFile } from "./library/parseLibraryFile";
+export { FormatError, type ImportError, type ImportWarning } from "./library/problems";
+export { truncateText } from "./library/truncateText";
 
 export { exportCharacterJson, type CharacterExport } from "./character/characterJson";
 export { exportCharacterPng } from "./character/characterPng";
 export { startsLikeChat } from "./chat/chatLines";
 export { createChatParser, type ChatParser } from "./chat/chatParser";
-export { createChatWriter, exportChat, type ChatExport, type ChatWriter } from "./chat/chatWriter";
+export { createChatWriter, type ChatExport } from "./chat/chatWriter";
 export { exportLorebook } from "./lorebook/lorebookJson";
 export { exportPersonaBackup, getPersonaAvatarFileName } from "./persona/personaBackup";
 export { isPng } from "./png/chunks";

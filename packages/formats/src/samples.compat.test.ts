@@ -5,6 +5,7 @@ import { decode } from "png-chunk-text";
 import extractChunks from "png-chunks-extract";
 import { exportCharacterPng, isPng, parseLibraryFile } from ".";
 import {
+  createTextFile,
   exportJson,
   exportText,
   findLostPaths,
@@ -190,7 +191,7 @@ describe.each(samples.filter(({ kind }) => kind !== "error"))("$title", sample =
     if (item.preset?.blocks.length === 0) delete expected.preset.blocks;
     if (kind === "chat" && !item.settings.extensions.remainder)
       delete expected.suggestedCharacterName;
-    const reimported = parseOrThrow({ name: file.name, text: exportText(item) });
+    const reimported = parseOrThrow(createTextFile(file.name, exportText(item)));
     expect(getModelledValues(reimported)).toMatchObject(expected);
   });
 

@@ -1,7 +1,7 @@
 import { strToU8 } from "fflate";
 import {
   exportCharacterJson,
-  exportChat,
+  createChatWriter,
   exportLorebook,
   exportPersonaBackup,
   exportPreset,
@@ -9,6 +9,15 @@ import {
   exportRegexScripts,
   parseLibraryFile
 } from "../src";
+
+export function createTextFile(name, text) {
+  return { name, bytes: strToU8(text) };
+}
+
+export function exportChat(content, messages) {
+  const writer = createChatWriter(content);
+  return writer.header + writer.write(messages) + writer.finish();
+}
 
 export function parseOrThrow(file) {
   const result = parseLibraryFile(file);
@@ -18,7 +27,7 @@ export function parseOrThrow(file) {
 }
 
 export function importJson(value, name = "Sample.json") {
-  return parseOrThrow({ name, bytes: strToU8(JSON.stringify(value)) });
+  return parseOrThrow(createTextFile(name, JSON.stringify(value)));
 }
 
 export function formatLines(values) {
@@ -26,7 +35,7 @@ export function formatLines(values) {
 }
 
 export function importLines(values) {
-  return parseOrThrow({ name: "Sample.jsonl", text: formatLines(values) });
+  return parseOrThrow(createTextFile("Sample.jsonl", formatLines(values)));
 }
 
 export function toCharacterExport({ character, lorebook, scripts }) {

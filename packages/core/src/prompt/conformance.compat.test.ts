@@ -21,7 +21,10 @@ const cases = readdirSync(casesDirectory)
   .flatMap(fileName => JSON.parse(readFileSync(path.join(casesDirectory, fileName), "utf8")));
 
 function importLines(name, values) {
-  const result = parseLibraryFile({ name, text: values.map(v => JSON.stringify(v)).join("\n") });
+  const result = parseLibraryFile({
+    name,
+    bytes: Buffer.from(values.map(value => JSON.stringify(value)).join("\n"))
+  });
   if (!result.ok) throw new Error(`Import of ${name} failed: ${JSON.stringify(result.error)}`);
   return result.item;
 }

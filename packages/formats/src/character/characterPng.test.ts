@@ -73,3 +73,9 @@ test("stops inflating a chunk at the size limit", () => {
   const chunk = createChunk("zTXt", "chara\0\0", deflateSync(Buffer.alloc(51 * 2 ** 20, "A")));
   expect(parsePng(createPng(chunk)).error.cause).toBe("tooLarge");
 });
+
+test("reads a card whose text has a byte that is not UTF-8", () => {
+  const payload = Buffer.from('{"name":"Odile","description":"café"}', "latin1").toString("base64");
+  const { item } = parsePng(createPng(createChunk("tEXt", "chara\0", payload)));
+  expect(item.character).toMatchObject({ name: "Odile", description: "caf\ufffd" });
+});

@@ -1,5 +1,11 @@
-import { createChatDraft, createChatWriter, createMessageDraft, exportChat } from "..";
-import { exportJson, importLines, parseOrThrow } from "../../test/roundTrip";
+import { createChatDraft, createChatWriter, createMessageDraft } from "..";
+import {
+  createTextFile,
+  exportChat,
+  exportJson,
+  importLines,
+  parseOrThrow
+} from "../../test/roundTrip";
 
 const HEADER = { user_name: "unused", character_name: "unused", chat_metadata: {} };
 const SWIPED = {
@@ -31,7 +37,7 @@ const createMessages = indexes =>
     createdAt: 1_700_000_000_000 + index
   }));
 
-const reimport = text => parseOrThrow({ name: "Sample.jsonl", text });
+const reimport = text => parseOrThrow(createTextFile("Sample.jsonl", text));
 
 function exportAfterEdit(source, editMessage) {
   const item = importLines([HEADER, source]);

@@ -9,7 +9,7 @@ export interface ChatExport extends ChatHeaderExport {
 }
 
 /** The file is `header`, then the result of every `write`, then the result of `finish`. */
-export interface ChatWriter {
+interface ChatWriter {
   header: string;
   /** Takes the next messages in order. Returns whole lines, possibly none. */
   write(messages: ImportedMessage[]): string;
@@ -66,9 +66,4 @@ export function createChatWriter(content: ChatExport): ChatWriter {
     },
     finish: () => flushLines(0)
   };
-}
-
-export function exportChat(content: ChatExport, messages: ImportedMessage[]): string {
-  const writer = createChatWriter(content);
-  return writer.header + writer.write(messages) + writer.finish();
 }

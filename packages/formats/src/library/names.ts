@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH, type Extensions, type Named } from "../entities";
 import { toObject } from "../fields/json";
 import type { ImportWarning } from "./problems";
+import { truncateText } from "./truncateText";
 
 type NamedEntity = Named & { extensions: Extensions; promptName?: string | null };
 
@@ -8,12 +9,8 @@ type NamedEntity = Named & { extensions: Extensions; promptName?: string | null 
 const MAX_FILE_NAME_LENGTH = 60;
 const FALLBACK_NAME = "Untitled";
 
-function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, "")
-    .trimEnd();
+function truncateName(name: string, maxLength: number): string {
+  return name.length <= maxLength ? name : truncateText(name, maxLength).trimEnd();
 }
 
 /** The name in the imported file, possibly empty, until the user renames the entity. */
@@ -48,24 +45,33 @@ export function normalizeName<T extends NamedEntity>(
   if (name.length > MAX_NAME_LENGTH) {
     warnings.push({ code: "nameTruncated", maxLength: MAX_NAME_LENGTH });
   }
-  return assignName(entity, truncateText(name, MAX_NAME_LENGTH));
+  return assignName(entity, truncateName(name, MAX_NAME_LENGTH));
 }
 
 /** Names compared without case. Keep one across many calls, so that each takes constant time. */
 export class NameSet {
   private readonly keys: Set<string>;
+  /** For each requested name, the number below which every suffix is taken. */
+  private readonly firstFreeNumbers = new Map<string, number>();
 
   constructor(names: Iterable<string> = []) {
     this.keys = new Set(Array.from(names, name => name.toLowerCase()));
   }
 
-  has(name: string): boolean {
-    return this.keys.has(name.toLowerCase());
+  /** Appends " (2)", " (3)", ... until `name` differs from every name in the set. */
+  findUnique(name: string): string {
+    for (let number = this.firstFreeNumbers.get(name.toLowerCase()) ?? 1; ; number++) {
+      const suffix = number === 1 ? "" : ` (${number})`;
+      const candidate = truncateName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
+      if (this.keys.has(candidate.toLowerCase())) continue;
+      this.firstFreeNumbers.set(name.toLowerCase(), number);
+      return candidate;
+    }
   }
 
-  /** Adds `name`, suffixed as by `createUniqueName` when it is taken, and returns what it added. */
+  /** Adds the result of `findUnique` and returns it. */
   addUnique(name: string): string {
-    const uniqueName = createUniqueName(name, this);
+    const uniqueName = this.findUnique(name);
     this.keys.add(uniqueName.toLowerCase());
     return uniqueName;
   }
@@ -73,15 +79,10 @@ export class NameSet {
 
 type ExistingNames = Iterable<string> | NameSet;
 
-/** Appends " (2)", " (3)", ... until the name differs from `existingNames`, ignoring case. */
+/** `name`, with a suffix if one of `existingNames` equals it without case. */
 export function createUniqueName(name: string, existingNames: ExistingNames): string {
   const usedNames = existingNames instanceof NameSet ? existingNames : new NameSet(existingNames);
-  let candidate = truncateText(name, MAX_NAME_LENGTH);
-  for (let number = 2; usedNames.has(candidate); number++) {
-    const suffix = ` (${number})`;
-    candidate = truncateText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return candidate;
+  return usedNames.findUnique(name);
 }
 
 /** Makes an imported entity's name unique. Prompts and exports keep the original name. */
@@ -99,11 +100,11 @@ export function toSafeFileName(name: string, extension: string): string {
     .replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069/\\?<>:*|"%#]/gu, " ")
     .replace(/\s+/g, " ")
     .replace(/^[. ]+/, "");
-  const stem = truncateText(cleaned, MAX_FILE_NAME_LENGTH).replace(/[. ]+$/, "") || FALLBACK_NAME;
+  const stem = truncateName(cleaned, MAX_FILE_NAME_LENGTH).replace(/[. ]+$/, "") || FALLBACK_NAME;
   const isReserved = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i.test(stem);
   return `${isReserved ? "_" : ""}${stem}.${extension}`;
 }
 
 export function getFileTitle(fileName: string): string {
-  return truncateText(getFileStem(fileName).trim(), MAX_NAME_LENGTH);
+  return truncateName(getFileStem(fileName).trim(), MAX_NAME_LENGTH);
 }

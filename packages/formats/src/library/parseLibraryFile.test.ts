@@ -1,7 +1,8 @@
 import { checkFileSize, MAX_CHAT_BYTES, MAX_FILE_BYTES, parseLibraryFile } from "..";
-import { importJson } from "../../test/roundTrip";
+import { createTextFile, importJson } from "../../test/roundTrip";
+import { MAX_ITEM_COUNT } from "./limits";
 
-const parseText = (text, name = "Sample.json") => parseLibraryFile({ name, text });
+const parseText = (text, name = "Sample.json") => parseLibraryFile(createTextFile(name, text));
 
 test.each([
   ["lorebook", { name: "Coast", description: "", entries: [] }],
@@ -48,5 +49,37 @@ test("applies the chat limit to JSONL files only", () => {
   expect(checkFileSize({ name: "a.png", size: MAX_FILE_BYTES + 1 })).toEqual({
     cause: "tooLarge",
     maxBytes: MAX_FILE_BYTES
+  });
+});
+
+test("refuses a .jsonl file past the general limit when it is not a chat", () => {
+  const text = JSON.stringify({ name: "Odile", description: "a".repeat(MAX_FILE_BYTES) });
+  expect(parseText(text, "a.jsonl").error).toEqual({ cause: "tooLarge", maxBytes: MAX_FILE_BYTES });
+});
+
+test.each([
+  ["lore entries", items => ({ entries: items })],
+  ["lore entries by uid", items => ({ entries: { ...items } })],
+  ["personas", items => ({ personas: { ...items } })],
+  ["prompts", items => ({ prompts: items })],
+  ["regex scripts", items => [{ findRegex: "a" }, ...items]],
+  ["quick replies", items => ({ qrList: items })]
+])("refuses too many %s", (_kind, createSource) => {
+  const text = JSON.stringify(createSource(Array(MAX_ITEM_COUNT + 1).fill({})));
+  expect(parseText(text).error).toEqual({ cause: "tooManyItems", maxCount: MAX_ITEM_COUNT });
+});
+
+describe.each([
+  ["card", '{\r\n  "name": "渡し守 🌿",\r\n  "description": ""\r\n}'],
+  ["chat", '{"user_name":"Tamsin"}\r\n{"mes":"渡し守 🌿"}\r\n']
+])("a %s saved as UTF-16", (_kind, text) => {
+  const littleEndianBytes = Buffer.from(`\ufeff${text}`, "utf16le");
+
+  test.each([
+    ["little-endian", littleEndianBytes],
+    ["big-endian", Buffer.from(littleEndianBytes).swap16()]
+  ])("reads like UTF-8 when it is %s", (_byteOrder, bytes) => {
+    const { item } = parseText(text);
+    expect(parseLibraryFile({ name: "Sample.json", bytes })).toEqual({ ok: true, item });
   });
 });

@@ -1,4 +1,4 @@
-import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { strFromU8 } from "fflate";
 import { readCharacter } from "../character/characterJson";
 import { readCharacterPng } from "../character/characterPng";
@@ -18,7 +18,10 @@ import { getFileStem } from "./names";
 import { parseJson } from "./parseJson";
 import { FormatError, type ImportError } from "./problems";
 
-export type LibraryFile = { name: string; bytes: Uint8Array } | { name: string; text: string };
+interface LibraryFile {
+  name: string;
+  bytes: Uint8Array;
+}
 
 const ZIP_SIGNATURE = "PK\u0003\u0004";
 const IMAGE_SIGNATURE = /^(RIFF|GIF8|\xff\xd8\xff|.{4}ftyp)/s;
@@ -65,29 +68,29 @@ function readJsonValue(name: string, value: unknown): LibraryItem {
   }
 }
 
-function readText(name: string, text: string): LibraryItem {
+function assertFileSize({ name, bytes }: LibraryFile, isChat?: boolean): void {
+  const sizeError = checkFileSize({ name, size: bytes.length }, isChat);
+  if (sizeError) throw new FormatError(sizeError);
+}
+
+function readTextFile(file: LibraryFile): LibraryItem {
+  const { name, bytes } = file;
+  rejectOtherBinaryFormats(name, strFromU8(bytes.subarray(0, SIGNATURE_LENGTH), true));
+  // The Encoding Standard's "decode": UTF-8, or the encoding that a byte order mark names.
+  const text = legacyHookDecode(bytes);
   if (!/\S/.test(text)) throw new FormatError({ cause: "emptyFile" });
   if (startsLikeChat(text)) return parseChat(name, text);
+  assertFileSize(file, false);
   const value = parseJson(text);
   if (value === undefined) throw new FormatError(describeInvalidJson(name));
   return readJsonValue(name, value);
 }
 
-function decodeText(name: string, bytes: Uint8Array): string {
-  rejectOtherBinaryFormats(name, strFromU8(bytes.subarray(0, SIGNATURE_LENGTH), true));
-  return new TextDecoder().decode(bytes);
-}
-
 function readFile(file: LibraryFile): LibraryItem {
-  const { name } = file;
-  const sizeError = checkFileSize({ name, size: ("text" in file ? file.text : file.bytes).length });
-  if (sizeError) throw new FormatError(sizeError);
-  if ("text" in file) {
-    rejectOtherBinaryFormats(name, file.text.slice(0, SIGNATURE_LENGTH));
-    return readText(name, file.text);
-  }
-  if (isPng(file.bytes)) return readCharacterPng(file.bytes, getFileStem(name));
-  return readText(name, decodeText(name, file.bytes));
+  assertFileSize(file);
+  if (!isPng(file.bytes)) return readTextFile(file);
+  assertFileSize(file, false);
+  return readCharacterPng(file.bytes, getFileStem(file.name));
 }
 
 /** Parses a file of any supported kind. The content decides the kind. `file` is never modified. */

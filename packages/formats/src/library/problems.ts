@@ -1,5 +1,6 @@
 import type { PRESET_RANGES } from "../entities";
 import { isObject, type JsonObject } from "../fields/json";
+import { MAX_ITEM_COUNT } from "./limits";
 
 /** A problem that did not prevent the import. The app translates `code`. */
 export type ImportWarning =
@@ -36,6 +37,7 @@ export type ImportError =
     }
   | { cause: "tooLarge"; maxBytes: number }
   | { cause: "tooDeeplyNested"; maxDepth: number }
+  | { cause: "tooManyItems"; maxCount: number }
   | { cause: "unsupported"; kind: UnsupportedKind };
 
 export class FormatError extends Error {
@@ -48,8 +50,15 @@ export class FormatError extends Error {
   }
 }
 
+export function assertItemCount(itemCount: number): void {
+  if (itemCount > MAX_ITEM_COUNT) {
+    throw new FormatError({ cause: "tooManyItems", maxCount: MAX_ITEM_COUNT });
+  }
+}
+
 /** Returns the objects in `values`. Reports the other values, except null. */
 export function selectObjects(values: unknown[], warnings: ImportWarning[]): JsonObject[] {
+  assertItemCount(values.length);
   const count = values.filter(value => value !== null && !isObject(value)).length;
   if (count > 0) warnings.push({ code: "entriesSkipped", count });
   return values.filter(isObject);

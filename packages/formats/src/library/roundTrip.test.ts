@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { parseLibraryFile } from "..";
 import { jsonValue, SOURCE_ARBITRARIES } from "../../test/arbitraries";
 import {
+  createTextFile,
   exportJson,
   exportText,
   findLostPaths,
@@ -65,7 +66,7 @@ function expectErrorOrExportableItem(file) {
   const result = parseLibraryFile(file);
   if (!result.ok) expect(result.error.cause).toEqual(expect.any(String));
   else
-    expect(parseLibraryFile({ name: "Export.json", text: exportText(result.item) }).ok).toBe(true);
+    expect(parseLibraryFile(createTextFile("Export.json", exportText(result.item))).ok).toBe(true);
 }
 
 describe.each(Object.entries(SOURCE_ARBITRARIES))("any %s", (kind, arbitrary) => {
@@ -82,7 +83,7 @@ describe.each(Object.entries(SOURCE_ARBITRARIES))("any %s", (kind, arbitrary) =>
     const property = fc.property(arbitrary, fc.string(), (source, text) => {
       const item = importSource(source);
       EDITS[kind](item, text);
-      const reimported = parseOrThrow({ name: "Sample.json", text: exportText(item) });
+      const reimported = parseOrThrow(createTextFile("Sample.json", exportText(item)));
       expect(getModelledValues(reimported)).toEqual(getModelledValues(item));
     });
     fc.assert(property, PARAMETERS);
@@ -92,7 +93,7 @@ describe.each(Object.entries(SOURCE_ARBITRARIES))("any %s", (kind, arbitrary) =>
     const selectors = fc.array(fc.nat(), { maxLength: 5 });
     const property = fc.property(arbitrary, selectors, jsonValue, (source, path, replacement) => {
       const text = JSON.stringify(replaceValue(source, path, replacement));
-      expectErrorOrExportableItem({ name: "Sample.json", text });
+      expectErrorOrExportableItem(createTextFile("Sample.json", text));
     });
     fc.assert(property, PARAMETERS);
   });

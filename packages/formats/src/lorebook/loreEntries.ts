@@ -40,12 +40,12 @@ export function readEntries(
   foreignDialect: ForeignDialect | undefined,
   warnings: ImportWarning[]
 ): LoreEntry[] {
-  const pairs = isObject(container) ? Object.entries(container) : [...toArray(container).entries()];
-  const containerKeys = new Map(pairs.map(([key, source]) => [source, Number(key)]));
   const objects = selectObjects(
-    pairs.map(([, source]) => source),
+    isObject(container) ? Object.values(container) : toArray(container),
     warnings
   );
+  const pairs = isObject(container) ? Object.entries(container) : [...toArray(container).entries()];
+  const containerKeys = new Map(pairs.map(([key, source]) => [source, Number(key)]));
   const sources = isObject(container) ? sortByDisplayIndex(objects) : objects;
   const uids = assignUniqueIds(
     sources.map(source => decodeNumber(source.uid ?? source.id) ?? containerKeys.get(source))

@@ -10,7 +10,7 @@ import {
 import { formatJsonFile, isObject, omitKeys, toObject, type JsonObject } from "../fields/json";
 import type { PersonaItem } from "../library/items";
 import { getExportName, getFileStem, normalizeName, toSafeFileName } from "../library/names";
-import type { ImportWarning } from "../library/problems";
+import { assertItemCount, type ImportWarning } from "../library/problems";
 
 const position = createEnumCodec([
   [0, "inPrompt"],
@@ -31,6 +31,7 @@ const DESCRIPTION_TABLE = createFieldTable(createPersonaDraft(), {
 export function readPersonaBackup(source: JsonObject): PersonaItem {
   const warnings: ImportWarning[] = [];
   const names = Object.entries(toObject(source.personas));
+  assertItemCount(names.length);
   const descriptions = new Map(Object.entries(toObject(source.persona_descriptions)));
   const personas = names.map(([avatarFileName, name]) => {
     const raw = descriptions.get(avatarFileName);

@@ -1,3 +1,5 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { latin1fromString } from "@exodus/bytes/single-byte.js";
 import { strFromU8, strToU8, Unzlib } from "fflate";
 import { decode } from "png-chunk-text";
 import { MAX_FILE_BYTES } from "../library/limits";
@@ -47,7 +49,7 @@ function readLatin1Text({ type, data }: PngChunk): string {
 /** Decodes a text chunk that holds base64 of UTF-8. */
 export function readBase64Chunk(chunk: PngChunk): string {
   try {
-    return decodeURIComponent(escape(atob(readLatin1Text(chunk).replace(/\s+/g, ""))));
+    return legacyHookDecode(latin1fromString(atob(readLatin1Text(chunk).replace(/\s+/g, ""))));
   } catch (error) {
     throw error instanceof FormatError ? error : new FormatError({ cause: "corruptPng" });
   }

@@ -1,9 +1,16 @@
 import type { Draft, Preset, RegexScript } from "../entities";
 import { getRemainder, readFields, writeFields } from "../fields/fieldTable";
-import { formatJsonFile, isObject, omitKeys, toObject, type JsonObject } from "../fields/json";
+import {
+  formatJsonFile,
+  isObject,
+  omitKeys,
+  toArray,
+  toObject,
+  type JsonObject
+} from "../fields/json";
 import type { PresetItem, PresetType } from "../library/items";
 import { getSourceName, normalizeName } from "../library/names";
-import type { ImportWarning } from "../library/problems";
+import { assertItemCount, type ImportWarning } from "../library/problems";
 import { embedScripts, extractScripts } from "../regex/regexJson";
 import { CHAT_COMPLETION_TABLE, findClampedValues, getPresetTable } from "./presetFields";
 import { extractPrompts, writePrompts } from "./promptBlocks";
@@ -42,6 +49,7 @@ function unwrapPromptManagerExport(file: JsonObject): JsonObject {
 export function readPreset(file: JsonObject, fileStem: string, presetType: PresetType): PresetItem {
   const warnings: ImportWarning[] = [];
   const source = removeCredentials(unwrapPromptManagerExport(file), warnings);
+  assertItemCount(toArray(source.prompts).length);
   const table = getPresetTable(presetType, source);
   warnings.push(...findClampedValues(table, source));
   const sections = UNAPPLIED_SECTIONS.filter(key => isObject(source[key]));

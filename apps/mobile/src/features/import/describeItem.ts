@@ -99,7 +99,8 @@ export function describeProblem(problem: ImportProblem): string {
     case "tooDeeplyNested":
       return t("problems.tooDeeplyNested", { maxDepth: problem.maxDepth });
     case "tooManyEntries":
-      return t("problems.tooManyEntries", { maxCount: problem.maxCount });
+    case "tooManyItems":
+      return t(`problems.${problem.cause}`, { maxCount: problem.maxCount });
     case "unsupported":
       return t("problems.unsupported", { kind: t(`unsupportedKinds.${problem.kind}`) });
     default:

@@ -106,6 +106,7 @@ export const importing = {
     unknownFormat: "This isn’t a kind of file that Inkfern knows",
     tooLarge: "This file is over the limit of {{megabytes, number}} MB",
     tooDeeplyNested: "This file is nested more than {{maxDepth, number}} levels deep",
+    tooManyItems: "This file has more than {{maxCount, number}} entries",
     unsupported: "{{kind}} aren’t supported",
     unreadableFile: "This file couldn’t be read. Choose it again",
     writeFailed: "Couldn’t save. Free up some space on this device and try again",
