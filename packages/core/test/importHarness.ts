@@ -11,8 +11,7 @@ export function createPickedFile(name: string, content: string | Uint8Array): Pi
     name,
     size: bytes.length,
     readBytes: async () => bytes,
-    readRange: async (offset, length) => bytes.slice(offset, offset + length),
-    readText: async () => Buffer.from(bytes).toString()
+    readRange: async (offset, length) => bytes.slice(offset, offset + length)
   };
 }
 

@@ -43,6 +43,10 @@ afterEach(() => {
   jest.clearAllMocks();
 });
 
+async function readText(file) {
+  return Buffer.from(await file.readBytes()).toString();
+}
+
 describe.each([
   { system: "ios", libraryType: "public.data", eagerCopyCount: 1 },
   { system: "android", libraryType: "*/*", eagerCopyCount: 0 }
@@ -65,7 +69,7 @@ describe.each([
 
   test("keeps files with equal names apart", async () => {
     const files = await pickDocuments(["こんにちは", "second"]);
-    expect(await Promise.all(files.map(file => file.readText()))).toEqual(["こんにちは", "second"]);
+    expect(await Promise.all(files.map(readText))).toEqual(["こんにちは", "second"]);
   });
 
   test("reads every byte of a large file", async () => {
@@ -91,18 +95,18 @@ describe.each([
 
   test("reads an empty file as empty", async () => {
     const [file] = await pickDocuments([""]);
-    expect([await file.readText(), await file.readBytes()]).toEqual(["", new Uint8Array()]);
+    expect(await file.readBytes()).toEqual(new Uint8Array());
   });
 
   test("a failed copy rejects only the reads of that file", async () => {
     const [unreadableFile, file] = await pickDocuments([undefined, "text"]);
     await expect(unreadableFile.readBytes()).rejects.toThrow("No data was copied");
-    expect(await file.readText()).toBe("text");
+    expect(await readText(file)).toBe("text");
   });
 
   test("the next launch removes the copies", async () => {
     const [file] = await pickDocuments(["text"]);
-    await file.readText();
+    await readText(file);
     await createTemporaryStorage().runInDirectory(async () => undefined);
     expect(listFiles(CachesDirectoryPath)).toEqual([]);
   });

@@ -1,4 +1,4 @@
-import { moveFile, read, readFile, stat } from "@dr.pogodin/react-native-fs";
+import { moveFile, read, stat } from "@dr.pogodin/react-native-fs";
 import type { FilePicker, PickedFile } from "@inkfern/core/platform";
 import {
   errorCodes,
@@ -61,7 +61,6 @@ async function toPickedFile(
     name: document.name ?? "file",
     size: size ?? 0,
     readBytes: async () => (isEmpty ? new Uint8Array() : readFileBytes(await getPath())),
-    readText: async () => (isEmpty ? "" : readFile(await getPath(), "utf8")),
     async readRange(offset, length) {
       // A length of 0 reads the whole file on iOS, and a read at the end throws on Android.
       const byteCount = Math.min(length, (size ?? Infinity) - offset);

@@ -15,8 +15,7 @@ function toPickedFile(file: File): PickedFile {
     name: file.name,
     size: file.size,
     readBytes: () => readBlobBytes(file),
-    readRange: (offset, length) => readBlobBytes(file.slice(offset, offset + length)),
-    readText: () => file.text()
+    readRange: (offset, length) => readBlobBytes(file.slice(offset, offset + length))
   };
 }
 

@@ -1,6 +1,6 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from "axios";
-import { parseJson } from "../completion";
 import { CancelledError } from "../scheduling";
+import { parseJson } from "../text";
 import { BackendError } from "./backendError";
 import type { ApiPath, ApiSchemas, RequestBody, ResponseBody } from "./types";
 

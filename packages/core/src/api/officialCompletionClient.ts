@@ -2,7 +2,6 @@ import type { AxiosInstance } from "axios";
 import {
   CompletionError,
   normalizeRoles,
-  parseJson,
   postEventStream,
   ReplyWriter,
   type CompletionClient,
@@ -10,6 +9,7 @@ import {
   type FinishReason,
   type ReplyOptions
 } from "../completion";
+import { parseJson } from "../text";
 import type { BackendClient } from "./backendClient";
 import { BackendError, type BackendErrorCode } from "./backendError";
 import { GENERATION_TIMEOUT_MS, sendBilledRequest } from "./billedRequest";

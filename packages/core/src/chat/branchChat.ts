@@ -5,11 +5,11 @@ import { createId, getMessageKey, type Library } from "../storage";
 const BATCH_SIZE = 200;
 
 async function copyMessages(library: Library, lastMessage: Message, chatId: string): Promise<void> {
-  const yieldToInterface = createYieldPoint();
+  const yieldToUi = createYieldPoint();
   let page = [lastMessage];
   while (page[0]) {
     await library.messages.insert(page.map(message => ({ ...message, chatId, id: createId() })));
-    await yieldToInterface();
+    await yieldToUi();
     const cursor = getMessageKey(page[0]);
     page = await library.messages.getPageBefore(lastMessage.chatId, { limit: BATCH_SIZE, cursor });
   }

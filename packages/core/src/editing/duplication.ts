@@ -1,6 +1,6 @@
 import { createUniqueName, getPromptName } from "@inkfern/formats";
 import type { Draft, Entity, Named, Persona, Preset } from "@inkfern/formats";
-import type { Library, Repository } from "../storage";
+import { listScopedScripts, type Library, type Repository } from "../storage";
 
 async function createCopy<T extends Entity & Named, ListItem extends Named>(
   repository: Repository<T, ListItem>,
@@ -36,8 +36,7 @@ export function copyPreset(library: Library, draft: Draft<Preset>): Promise<Pres
 export async function duplicatePreset(library: Library, id: string): Promise<Preset | undefined> {
   const copy = await duplicateEntity(library.presets, id);
   if (!copy) return undefined;
-  for (const script of await library.regexScripts.list.getAll()) {
-    if (script.scope.type !== "preset" || script.scope.ownerId !== id) continue;
+  for (const script of await listScopedScripts(library, id)) {
     await createCopy(library.regexScripts, {
       ...script,
       scope: { type: "preset", ownerId: copy.id }

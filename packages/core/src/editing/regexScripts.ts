@@ -30,8 +30,9 @@ export function groupScriptsByScope(
     .map(([key, scope]) => ({ key, scope, scripts: selectScopeScripts(scripts, scope) }));
 }
 
-function getNextOrder(scripts: readonly RegexScript[]): number {
-  return getNextNumber(scripts.map(({ order }) => order));
+/** The `order` that runs last in `scope`. */
+export function getNextOrder(scripts: readonly RegexScript[], scope: RegexScope): number {
+  return getNextNumber(selectScopeScripts(scripts, scope).map(({ order }) => order));
 }
 
 /** The new script runs last in its scope. */
@@ -39,15 +40,18 @@ export async function createRegexScript(
   { regexScripts }: Library,
   draft: Draft<RegexScript>
 ): Promise<RegexScript> {
-  return regexScripts.create({ ...draft, order: getNextOrder(await regexScripts.list.getAll()) });
+  const order = getNextOrder(await regexScripts.list.getAll(), draft.scope);
+  return regexScripts.create({ ...draft, order });
 }
 
 export async function duplicateRegexScript(
   { regexScripts }: Library,
   scriptId: string
 ): Promise<RegexScript | undefined> {
-  const order = getNextOrder(await regexScripts.list.getAll());
-  return duplicateEntity(regexScripts, scriptId, () => ({ order }));
+  const scripts = await regexScripts.list.getAll();
+  return duplicateEntity(regexScripts, scriptId, ({ scope }) => ({
+    order: getNextOrder(scripts, scope)
+  }));
 }
 
 /** Renumbers the whole scope, because scripts from different files can have equal `order` values. */

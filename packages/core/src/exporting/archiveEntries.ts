@@ -9,11 +9,12 @@ import {
   type RegexScript
 } from "@inkfern/formats";
 import type { OutgoingFile } from "../platform";
+import { listScopedScripts } from "../storage";
 import type { ArchivePaths } from "./archivePaths";
 import { createCardPng, type ExportContext } from "./characterExport";
 import { iterateChatText, readChatExport } from "./chatExport";
 import { ARCHIVE_LAYOUT, FIELD_SCHEMAS, type ManifestEntry, type ScriptFields } from "./manifest";
-import { listScopedScripts, readEntity } from "./readEntity";
+import { ignoreUnreadableRecord, readEntity } from "./readEntity";
 
 const ORPHANED_CHAT_DIRECTORY = "_without character";
 
@@ -100,8 +101,8 @@ export const buildChat: ItemBuilder = async (context, id) => {
     lorebookPaths: paths.getPaths(chat.lorebookIds),
     summary: summary && { text: summary.text, summaryUpToIndex: 0 },
     unfinishedIndexes: [],
-    loreTimers: (await library.chatStates.read(id))?.loreTimers ?? [],
-    draft: await library.drafts.get(id),
+    loreTimers: (await library.chatStates.read(id).catch(ignoreUnreadableRecord))?.loreTimers ?? [],
+    draft: (await library.drafts.get(id).catch(ignoreUnreadableRecord)) ?? "",
     path: paths.assignPath(id, directory, chat.title || content.characterName, "jsonl")
   };
 

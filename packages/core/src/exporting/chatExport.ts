@@ -9,6 +9,7 @@ import {
 import { createYieldPoint } from "../scheduling";
 import { getMessageKey, type Library } from "../storage";
 import type { ExportContext } from "./characterExport";
+import { ignoreUnreadableRecord } from "./readEntity";
 
 const PAGE_SIZE = 200;
 const FALLBACK_NAMES = { characterName: "Character", userName: "User" };
@@ -24,8 +25,9 @@ export async function readChatExport(library: Library, chat: Chat): Promise<Chat
   const persona = chatPersona ?? personas.find(({ id }) => id === defaultPersonaId);
   return {
     settings: chat,
-    variables: (await library.chatStates.read(chat.id))?.variables ?? {},
-    summary: (await library.chatSummaries.read(chat.id)) ?? null,
+    variables:
+      (await library.chatStates.read(chat.id).catch(ignoreUnreadableRecord))?.variables ?? {},
+    summary: (await library.chatSummaries.read(chat.id).catch(ignoreUnreadableRecord)) ?? null,
     characterName: character ? getPromptName(character) : FALLBACK_NAMES.characterName,
     userName: persona ? getPromptName(persona) : FALLBACK_NAMES.userName,
     lorebookName: lorebooks.find(({ id }) => id === chat.lorebookIds[0])?.name,

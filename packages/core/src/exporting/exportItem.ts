@@ -10,9 +10,10 @@ import {
 } from "@inkfern/formats";
 import dayjs from "dayjs";
 import type { OutgoingFile } from "../platform";
+import { listScopedScripts } from "../storage";
 import { createCardPng, type ExportContext } from "./characterExport";
 import { iterateChatText, readChatExport } from "./chatExport";
-import { listScopedScripts, MissingEntityError, readEntity } from "./readEntity";
+import { MissingEntityError, readEntity } from "./readEntity";
 
 export type ExportRequest =
   | { kind: "character"; id: string; format: "png" | "json" }

@@ -250,6 +250,17 @@ test.each([
   );
 });
 
+test.each(["record/chatSummary/", "record/chatState/", "draft/"])(
+  "an unreadable record under %s does not keep the chat's messages out",
+  async prefix => {
+    const library = await openMemoryLibrary();
+    const { chat } = await seedChat(library, ["a", "b"]);
+    await library.store.write([{ key: prefix + chat.id, value: "{" }]);
+    const { entries } = await exportEntries(library);
+    expect(Object.keys(entries)).toContain("chats/Mira/Mira.jsonl");
+  }
+);
+
 test("a cancelled export offers no archive", async () => {
   const controller = new AbortController();
   const options = { signal: controller.signal, onProgress: () => controller.abort() };

@@ -1,5 +1,5 @@
-import type { Entity, RegexScript } from "@inkfern/formats";
-import type { Library, Repository } from "../storage";
+import type { Entity } from "@inkfern/formats";
+import { UnreadableRecordError, type Repository } from "../storage";
 
 export class MissingEntityError extends Error {
   override name = "MissingEntityError";
@@ -19,9 +19,8 @@ export async function readEntity<T extends Entity>(
   return entity;
 }
 
-/** The scripts of a character or a preset, in ascending `order`. */
-export async function listScopedScripts(library: Library, ownerId: string): Promise<RegexScript[]> {
-  return (await library.regexScripts.list.getAll())
-    .filter(({ scope }) => scope.type !== "global" && scope.ownerId === ownerId)
-    .sort((left, right) => left.order - right.order);
+/** For a record whose loss must not prevent an export. `Database` has already reported it. */
+export function ignoreUnreadableRecord(error: unknown): undefined {
+  if (error instanceof UnreadableRecordError) return undefined;
+  throw error;
 }

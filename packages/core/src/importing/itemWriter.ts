@@ -1,9 +1,10 @@
 import { withUniqueName, type Draft, type Entity, type NameSet } from "@inkfern/formats";
 import type { Extensions, Named } from "@inkfern/formats";
-import { deleteAvatarIfUnused, deleteChat, StorageWriteError } from "../storage";
+import { deleteAvatarIfUnused, deleteChat, StorageWriteError, toDeletions } from "../storage";
 import type { Change, Identity, Library, Repository } from "../storage";
 import type { NamedKind } from "./libraryNames";
 import type { LinkIndex } from "./linkIndex";
+import type { ImportFailure } from "./problems";
 
 export interface SaveContext {
   library: Library;
@@ -11,6 +12,8 @@ export interface SaveContext {
   links: LinkIndex;
   /** The ids of the blank characters that were created for chats, by name key. */
   createdCharacterIds: Map<string, string>;
+  /** The pictures that could not be read, although their personas were stored. */
+  imageFailures: ImportFailure[];
 }
 
 /** Collects the records of one item for a single write, and can undo everything that it stored. */
@@ -60,7 +63,7 @@ export class ItemWriter {
   /** Never rejects: when storage refuses the deletions too, nothing more can be done. */
   async rollBack(): Promise<void> {
     const { library } = this.context;
-    const deletions = this.changes.map(({ key }) => ({ key, value: null })).reverse();
+    const deletions = toDeletions(this.changes.map(({ key }) => key).reverse());
     await Promise.allSettled([library.database.write(() => deletions)]);
     await Promise.allSettled([
       this.chatId && deleteChat(library, this.chatId),

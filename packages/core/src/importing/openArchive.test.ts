@@ -88,6 +88,17 @@ describe("a SillyTavern data directory", () => {
     expect((await library.characters.get(id)).lorebookIds).toEqual([lorebooks[0].id]);
   });
 
+  test("reports an unreadable persona picture and keeps its persona", async () => {
+    const zip = createZipFile({
+      "User Avatars/me.png": avatar,
+      "settings.json": entries["settings.json"]
+    });
+    const library = await openMemoryLibrary();
+    const { failures } = await importFiles(library, [patchDirectory(zip, SIZE_OFFSET, 1)]);
+    expect(failures).toEqual([{ fileName: "me.png", problem: { cause: "corruptArchive" } }]);
+    expect(await library.personas.list.getAll()).toMatchObject([{ name: "Wren", avatarId: null }]);
+  });
+
   test("stores no secret", async () => {
     const { library } = await importDirectory();
     expect(JSON.stringify(await library.store.scan({ prefix: "" }))).not.toContain("hunter2");
@@ -95,6 +106,27 @@ describe("a SillyTavern data directory", () => {
 });
 
 describe("a zip", () => {
+  test("with names in a legacy code page gives every file, and each chat its speaker", async () => {
+    const { name, bytes } = createZipFile({
+      "characters/@@@1.png": createPngCard("Mira"),
+      "characters/@@@2.png": createPngCard("Oru"),
+      "chats/@@@2/night.jsonl": createChatFile("Oru")
+    });
+    const content = Buffer.from(bytes).toString("latin1");
+    const renamed = content
+      .replaceAll("@@@1", "\xc4\xe3\xc4\xe3")
+      .replaceAll("@@@2", "\xc5\xe4\xc5\xe4");
+    const zip = { name, bytes: Buffer.from(renamed, "latin1") };
+    const { plan } = await previewFiles(await openMemoryLibrary(), [zip]);
+    expect(plan.items.map(({ names }) => names[0])).toEqual(["Mira", "Oru", "night"]);
+    expect(plan.items[2].character.name).toBe("Oru");
+  });
+
+  test("with a path of more than 64 segments is reported as damaged", async () => {
+    const zip = createZipFile({ [`${"a/".repeat(64)}Mira.json`]: createJsonCard("Mira") });
+    expect(await listCauses(zip)).toEqual(["corruptArchive"]);
+  });
+
   const createCardZip = () =>
     createZipFile({ "Mira.json": createJsonCard("Mira", { description: "x".repeat(999) }) });
 

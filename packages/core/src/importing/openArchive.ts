@@ -1,7 +1,6 @@
-import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { strToU8 } from "fflate";
 import { z } from "zod";
-import { parseJson } from "../completion/parseJson";
 import {
   ARCHIVE_LAYOUT,
   MANIFEST_PATH,
@@ -11,6 +10,7 @@ import {
 } from "../exporting/manifest";
 import { cacheByKey, type PickedFile } from "../platform";
 import { createId } from "../storage";
+import { parseJson } from "../text";
 import { createMemorySource, type ImportSource } from "./importSource";
 import type { ArchiveRoot, FileListing } from "./importTypes";
 import { readSourceBytes } from "./parseSource";
@@ -33,7 +33,8 @@ const OPTIONAL_PATTERN = new RegExp(`^(${OPTIONAL_DIRECTORIES})/`);
 const SUPPORT_PATTERN = new RegExp(
   `^(${MANIFEST_PATH}$|${SETTINGS_PATH}$|${ARCHIVE_LAYOUT.personaAvatars}/)`
 );
-const CHAT_PATTERN = new RegExp(`^${chats}/([^/]+)/`);
+/** A directory name with a replacement character does not identify one card. */
+const CHAT_PATTERN = new RegExp(`^${chats}/([^/\\ufffd]+)/`);
 
 /** The parts of SillyTavern's settings.json that hold library items. The rest is never kept. */
 const settingsSchema = z.object({
@@ -58,7 +59,7 @@ interface RootContent extends Omit<FileListing, "ignoredCount"> {
 }
 
 async function readJson(source: ImportSource): Promise<unknown> {
-  return parseJson(new TextDecoder().decode(await readSourceBytes(source)));
+  return parseJson(legacyHookDecode(await readSourceBytes(source)));
 }
 
 async function readManifest(source: ImportSource): Promise<Manifest> {

@@ -13,6 +13,8 @@ import { CHUNK_LENGTH, collectBytes, joinBytes, type ImportSource } from "./impo
 import { ImportProblemError } from "./problems";
 
 const HEAD_LENGTH = 64 * 1024;
+/** A header with many variables can be longer than `HEAD_LENGTH`, so its first key also decides. */
+const CHAT_HEADER_START = /^[^{[]{0,3}\{"(chat_metadata|user_name)":/;
 
 export interface ParseOptions {
   /** Awaited after each chunk, with the fraction of the file that has been read. */
@@ -21,25 +23,26 @@ export interface ParseOptions {
   visitMessages?: (messages: ImportedMessage[]) => Promise<void>;
 }
 
-export interface ParsedSource {
+interface ParsedSource {
   item: LibraryItem;
   /** Empty for a chat that was read in chunks. */
   bytes: Uint8Array;
 }
 
-function assertSizeWithinLimit(source: ImportSource): void {
-  const sizeError = checkFileSize(source);
+function assertSizeWithinLimit(source: ImportSource, isChat?: boolean): void {
+  const sizeError = checkFileSize(source, isChat);
   if (sizeError) throw new ImportProblemError(sizeError);
 }
 
 export async function readSourceBytes(source: ImportSource): Promise<Uint8Array> {
-  assertSizeWithinLimit(source);
+  assertSizeWithinLimit(source, false);
   return collectBytes(source.readChunks());
 }
 
 function isLongChat(source: ImportSource, firstChunk: Uint8Array): boolean {
   if (source.size <= CHUNK_LENGTH) return false;
-  return startsLikeChat(strFromU8(firstChunk.subarray(0, HEAD_LENGTH), true));
+  const head = strFromU8(firstChunk.subarray(0, HEAD_LENGTH), true);
+  return CHAT_HEADER_START.test(head) || startsLikeChat(head);
 }
 
 /** Parses one file of any kind. A long chat is never in memory as a whole. */
@@ -57,6 +60,7 @@ export async function parseSource(
       const messages = chatParser.push(chunk);
       await visitMessages?.(messages);
     } else {
+      assertSizeWithinLimit(source, false);
       chunks.push(chunk);
     }
     readLength += chunk.length;

@@ -1,4 +1,4 @@
-import { getFileStem, getPromptName, MAX_NAME_LENGTH } from "@inkfern/formats";
+import { getFileStem, getPromptName, MAX_NAME_LENGTH, truncateText } from "@inkfern/formats";
 import type { ImportCandidate, ImportScan } from "./importTypes";
 import { createNameSets, toNameKey, type LibraryNames } from "./libraryNames";
 
@@ -42,7 +42,7 @@ function getCharacterName({ details }: ImportCandidate): string | null {
 /** The blank character that is offered for a chat. */
 export function suggestNewCharacter(chat: ImportCandidate): ChatCharacter {
   const name = getCharacterName(chat)?.trim() || getFileStem(chat.source.name);
-  return { id: null, name: name.slice(0, MAX_NAME_LENGTH) };
+  return { id: null, name: truncateText(name, MAX_NAME_LENGTH) };
 }
 
 /** Also assigns `character` to the unmatched chats that name the same speaker as `chat`. */

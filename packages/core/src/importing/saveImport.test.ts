@@ -40,6 +40,24 @@ describe("the preview", () => {
     expect(file.readRange).not.toHaveBeenCalled();
   });
 
+  test("refuses an oversized .jsonl file that is not a chat after one read", async () => {
+    const readRange = jest.fn(async (_offset, length) => Buffer.alloc(length, '{"entries":['));
+    const { failures } = await scanFiles([
+      { name: "a.jsonl", size: MAX_FILE_BYTES + 1, readRange }
+    ]);
+    expect(failures[0].problem).toEqual({ cause: "tooLarge", maxBytes: MAX_FILE_BYTES });
+    expect(readRange).toHaveBeenCalledTimes(1);
+  });
+
+  test("accepts a chat past the general limit whose header is longer than a chunk", async () => {
+    const { name, bytes } = createChatFile("Mira", 2, { variables: { a: "a".repeat(300_000) } });
+    const padding = Buffer.alloc(MAX_FILE_BYTES, " ");
+    const { candidates } = await scanFiles([
+      createPickedFile(name, Buffer.concat([bytes, padding]))
+    ]);
+    expect(candidates[0].details).toMatchObject({ kind: "chat", messageCount: 2 });
+  });
+
   test("stops when it is cancelled", async () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };

@@ -96,7 +96,8 @@ export async function saveImport(
     library,
     nameSets: createNameSets(await readLibraryNames(library)),
     links: await LinkIndex.load(library),
-    createdCharacterIds: new Map()
+    createdCharacterIds: new Map(),
+    imageFailures: []
   };
   const files = SAVE_ORDER.flatMap(kind =>
     items.filter(({ candidate, isIncluded }) => isIncluded && candidate.details.kind === kind)
@@ -121,5 +122,10 @@ export async function saveImport(
       failures.push({ fileName: MANIFEST_PATH, problem: toImportProblem(error) })
     );
   }
-  return { added, skippedCount, failures: scan.failures.concat(failures), isCancelled };
+  return {
+    added,
+    skippedCount,
+    failures: scan.failures.concat(failures, context.imageFailures),
+    isCancelled
+  };
 }

@@ -1,10 +1,13 @@
 import { getFileStem, getPersonaAvatarFileName } from "@inkfern/formats";
 import type { CharacterItem, Draft, LibraryItem, Persona, PersonaItem } from "@inkfern/formats";
 import type { RegexScope, RegexScript } from "@inkfern/formats";
+import { getNextOrder } from "../editing";
 import { ARCHIVE_LAYOUT } from "../exporting/manifest";
+import type { ImportSource } from "./importSource";
 import type { AddedItem, ImportCandidate } from "./importTypes";
 import type { ItemWriter, SaveContext } from "./itemWriter";
 import { readSourceBytes } from "./parseSource";
+import { toImportProblem } from "./problems";
 
 export interface ItemJob extends SaveContext {
   candidate: ImportCandidate;
@@ -56,6 +59,15 @@ async function saveCharacter(
   return toSavedEntities([character], item.scripts.length);
 }
 
+/** An unreadable picture is reported, and its persona is stored without one. */
+async function storePersonaImage(job: ItemJob, image?: ImportSource): Promise<string | null> {
+  if (!image) return null;
+  const bytes = await readSourceBytes(image).catch((error: unknown) => {
+    job.imageFailures.push({ fileName: image.name, problem: toImportProblem(error) });
+  });
+  return bytes ? job.writer.storeImage(bytes) : null;
+}
+
 async function savePersonas(job: ItemJob, item: PersonaItem): Promise<SavedEntities> {
   const { library, links, writer, candidate } = job;
   const { root, entry } = candidate;
@@ -65,10 +77,7 @@ async function savePersonas(job: ItemJob, item: PersonaItem): Promise<SavedEntit
   for (const persona of item.personas) {
     const fileName = getPersonaAvatarFileName(persona);
     const path = paths.get(fileName) ?? `${ARCHIVE_LAYOUT.personaAvatars}/${fileName}`;
-    const image = root?.getSource(path);
-    // An unreadable picture must not cost the user every persona in the file.
-    const imageBytes = image && (await readSourceBytes(image).catch(() => undefined));
-    const avatarId = imageBytes ? await writer.storeImage(imageBytes) : null;
+    const avatarId = await storePersonaImage(job, root?.getSource(path));
     const draft = writer.reserveName("persona", { ...persona, avatarId });
     const id = paths.has(fileName) ? root?.getId(path) : undefined;
     personas.push(writer.addEntity(library.personas, draft, id));
@@ -82,9 +91,7 @@ async function saveGlobalScripts(
   job: ItemJob,
   scripts: Draft<RegexScript>[]
 ): Promise<SavedEntities> {
-  const nextOrder = (await job.library.regexScripts.list.getAll())
-    .filter(({ scope }) => scope.type === "global")
-    .reduce((next, { order }) => Math.max(next, order + 1), 0);
+  const nextOrder = getNextOrder(await job.library.regexScripts.list.getAll(), { type: "global" });
   const entities = addScripts(job, scripts, { type: "global" }, nextOrder);
   await job.writer.commit();
   return toSavedEntities(entities);

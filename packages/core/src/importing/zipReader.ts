@@ -8,6 +8,7 @@ import { ImportProblemError } from "./problems";
 
 const MAX_ENTRY_COUNT = 65_535;
 const MAX_DIRECTORY_LENGTH = 32 * 1024 * 1024;
+const MAX_PATH_DEPTH = 64;
 const MAX_COMMENT_LENGTH = 0xffff;
 /** Deflate expands at most 1,032 times, which bounds the output of one step at 17 MB. */
 const INFLATE_STEP_LENGTH = 16 * 1024;
@@ -119,6 +120,7 @@ function parseDirectory(directory: DataView, entryCount: number): ZipEntry[] {
       size: directory.getUint32(offset + 24, true),
       headerOffset: directory.getUint32(offset + 42, true)
     };
+    assertIntact(entry.path.split("/", MAX_PATH_DEPTH + 1).length <= MAX_PATH_DEPTH);
     applyZip64Field(entry, directory, nameStart + nameLength, extraEnd);
     offset = extraEnd + directory.getUint16(offset + 32, true);
     return entry;
@@ -164,6 +166,19 @@ async function* readEntryChunks(file: PickedFile, entry: ZipEntry): AsyncIterabl
   assertIntact(length === entry.size);
 }
 
+/**
+ * Returns a function that numbers each repeat of a path. Besides true duplicates, names in a
+ * legacy code page can decode to the same replacement characters.
+ */
+function createPathNumberer(): (path: string) => string {
+  const counts = new Map<string, number>();
+  return path => {
+    const count = (counts.get(path) ?? 0) + 1;
+    counts.set(path, count);
+    return count === 1 ? path : path.replace(/(\.\w{1,8})?$/, ` (${count})$1`);
+  };
+}
+
 /** Lists the files of a zip without reading their content. */
 export async function listZipSources(file: PickedFile): Promise<ZipSource[]> {
   const { entryCount, length, offset } = await locateDirectory(file);
@@ -177,12 +192,12 @@ export async function listZipSources(file: PickedFile): Promise<ZipSource[]> {
   }
   // Entries that share their data would multiply the work of reading a small file.
   assertIntact(entries.reduce((sum, entry) => sum + entry.compressedSize, 0) <= file.size);
+  const numberPath = createPathNumberer();
   return entries
     .filter(({ path }) => !path.endsWith("/"))
-    .map(entry => ({
-      path: entry.path,
-      name: entry.path.slice(entry.path.lastIndexOf("/") + 1),
-      size: entry.size,
-      readChunks: () => readEntryChunks(file, entry)
-    }));
+    .map(entry => {
+      const path = numberPath(entry.path);
+      const name = path.slice(path.lastIndexOf("/") + 1);
+      return { path, name, size: entry.size, readChunks: () => readEntryChunks(file, entry) };
+    });
 }

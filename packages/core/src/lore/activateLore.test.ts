@@ -171,6 +171,12 @@ describe("timers", () => {
     expect(playTurns({ cooldown: 5 }, turns)).toEqual(["key", "key"]);
   });
 
+  test("a timer survives a new lorebook id, as after a restore", () => {
+    const entries = [{ keys: ["a"], sticky: 5 }];
+    const { timers } = scanLore(entries, ["a"], { chatLength: 9 });
+    expect(getUids(entries, [""], { timers, book: { id: "restored" } })).toEqual([0]);
+  });
+
   test("editing an entry drops its timer", () => {
     const { timers } = scanLore([{ keys: ["a"], sticky: 5 }], ["a"], { chatLength: 9 });
     const editedEntry = { keys: ["a"], sticky: 5, content: "Edited." };

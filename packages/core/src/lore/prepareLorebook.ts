@@ -61,11 +61,12 @@ function findActivationDecorator(decoratorBlock: string): PreparedEntry["decorat
   return decorator;
 }
 
-function createTimerKey(lorebook: Lorebook, entry: LoreEntry): string | null {
+/** Holds no lorebook id, which a restored backup replaces. */
+function createTimerKey(entry: LoreEntry): string | null {
   const { uid, keys, secondaryKeys, content, sticky, cooldown } = entry;
   if (sticky <= 0 && cooldown <= 0) return null;
   const hash = hashText(JSON.stringify([keys, secondaryKeys, content, sticky, cooldown]));
-  return `${lorebook.id}:${uid}:${hash}`;
+  return `${uid}:${hash}`;
 }
 
 function prepareEntry(lorebook: Lorebook, entry: LoreEntry): PreparedEntry {
@@ -81,7 +82,7 @@ function prepareEntry(lorebook: Lorebook, entry: LoreEntry): PreparedEntry {
       .split(",")
       .map(group => group.trim())
       .filter(group => group !== ""),
-    timerKey: createTimerKey(lorebook, entry)
+    timerKey: createTimerKey(entry)
   };
 }
 

@@ -1,3 +1,5 @@
+import { truncateText } from "@inkfern/formats";
+import { parseJson } from "../text";
 import { withArguments, type MacroTable } from "./macroDefinition";
 
 type VariableMap = Map<string, string>;
@@ -10,18 +12,13 @@ export function isTruthy(value: string): boolean {
   return !FALSE_VALUES.has(value.trim().toLowerCase());
 }
 
-function parseCollection(value: string): object | null {
-  if (!/^\s*[[{]/.test(value)) return null;
-  try {
-    return JSON.parse(value) as object;
-  } catch {
-    return null;
-  }
+function parseCollection(value: string): object | undefined {
+  return /^\s*[[{]/.test(value) ? (parseJson(value) as object | undefined) : undefined;
 }
 
 /** Returns the stored value. */
 export function setVariable(variables: VariableMap, name: string, value: string): string {
-  const storedValue = value.slice(0, MAX_VALUE_LENGTH);
+  const storedValue = truncateText(value, MAX_VALUE_LENGTH);
   variables.set(name, storedValue);
   return storedValue;
 }

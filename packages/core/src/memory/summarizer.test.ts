@@ -129,6 +129,12 @@ describe("auto-summarize", () => {
     expect(summarize).not.toHaveBeenCalled();
   });
 
+  test("makes no request after sign-out", async () => {
+    const { chat, summarize, environment } = await setUp(createTexts(20));
+    await new Summarizer({ ...environment, signal: AbortSignal.abort() }).summarizeIfDue(chat.id);
+    expect(summarize).not.toHaveBeenCalled();
+  });
+
   test("two tabs make one request", async () => {
     const { summarizer, environment, store, chat, summarize } = await setUp(createTexts(20));
     const library = await openMemoryLibrary({ store: store.openTab() });

@@ -100,6 +100,7 @@ export class Summarizer {
     if ((await store.isLocked(lockName)) || this.controllers.has(chatId)) {
       throw new SummaryError("already_running");
     }
+    if (this.environment.signal.aborted) throw new CancelledError();
     const controller = new AbortController();
     this.controllers.set(chatId, controller);
     const cancelJob = (): void => controller.abort();

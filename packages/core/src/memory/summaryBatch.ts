@@ -1,4 +1,4 @@
-import { getMessageText, type Message } from "@inkfern/formats";
+import { getMessageText, truncateText, type Message } from "@inkfern/formats";
 import type { CompletionLimits, SummaryRequest } from "../completion";
 import { getMessageIndexBound, getMessageKey, type Library } from "../storage";
 import { estimateMessageTokenCount, estimateTokenCount } from "../tokens";
@@ -37,11 +37,11 @@ export function getTranscriptBudget(
   return tokenBudget;
 }
 
-function truncateText(text: string, tokenLimit: number): string {
+function truncateToTokens(text: string, tokenLimit: number): string {
   const tokenCount = estimateTokenCount(text);
   if (tokenCount <= tokenLimit) return text;
   const length = Math.floor((text.length * tokenLimit) / tokenCount);
-  return truncateText(text.slice(0, length).replace(/[\ud800-\udbff]$/, ""), tokenLimit);
+  return truncateToTokens(truncateText(text, length), tokenLimit);
 }
 
 /**
@@ -73,7 +73,10 @@ export async function readBatch(
         return { messages, transcript, endIndex: Math.max(message.index, messages[0].index + 1) };
       }
       messages.push(message);
-      transcript.push({ name, text: truncateText(text, Math.max(tokenBudget - nameTokens, 0)) });
+      transcript.push({
+        name,
+        text: truncateToTokens(text, Math.max(tokenBudget - nameTokens, 0))
+      });
     }
     if (pageInRange.length < PAGE_SIZE) {
       return messages.length > 0 ? { messages, transcript, endIndex } : undefined;

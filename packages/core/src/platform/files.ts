@@ -27,8 +27,6 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
   /** Reads `length` bytes from `offset`, or fewer at the end of the file. */
   readRange(offset: number, length: number): Promise<Uint8Array>;
-  /** Decodes the whole file as UTF-8. */
-  readText(): Promise<string>;
 }
 
 export interface FilePicker {

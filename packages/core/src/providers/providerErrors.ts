@@ -1,6 +1,8 @@
+import { truncateText } from "@inkfern/formats";
 import axios, { type AxiosResponse } from "axios";
-import { CompletionError, parseJson, type CompletionErrorDetails } from "../completion";
+import { CompletionError, type CompletionErrorDetails } from "../completion";
 import { CancelledError } from "../scheduling";
+import { parseJson } from "../text";
 
 const MAX_MESSAGE_LENGTH = 4_000;
 /** Local servers take placeholders such as "x", whose redaction would garble the message. */
@@ -30,7 +32,7 @@ export function createProviderError(
   const candidates = [error?.message, error, message, detail?.msg, detail];
   const text = candidates.find(candidate => typeof candidate === "string") ?? body;
   const redacted = secret.length < MIN_SECRET_LENGTH ? text : text.replaceAll(secret, "[redacted]");
-  const providerMessage = redacted.slice(0, MAX_MESSAGE_LENGTH);
+  const providerMessage = truncateText(redacted, MAX_MESSAGE_LENGTH);
   return new CompletionError("provider_error", { ...details, providerMessage });
 }
 

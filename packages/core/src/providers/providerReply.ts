@@ -1,13 +1,13 @@
 import {
   CompletionError,
   normalizeRoles,
-  parseJson,
   postEventStream,
   ReplyWriter,
   type FinishReason,
   type ReplyOptions,
   type ReplyRequest
 } from "../completion";
+import { parseJson } from "../text";
 import type { ReplyUpdate } from "./protocol";
 import { createProviderError, hasError } from "./providerErrors";
 import { createProviderHttp, getProtocol } from "./providerHttp";

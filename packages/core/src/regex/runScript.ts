@@ -1,5 +1,6 @@
 import type { RegexScript } from "@inkfern/formats";
 import { expandMacros, type MacroContext } from "../macros";
+import { escapeRegExp } from "../text";
 import { compileScriptPattern } from "./compilePattern";
 import type { PatternMatch } from "./engines";
 import type { PatternOwner } from "./suspensionStore";
@@ -13,19 +14,12 @@ export type ScriptRule = Pick<
   "name" | "findRegex" | "replaceString" | "trimStrings" | "patternMacros"
 >;
 
-function escapePattern(text: string): string {
-  return text
-    .replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&")
-    .replaceAll("\n", "\\n")
-    .replaceAll("\r", "\\r");
-}
-
 export function compileScript(
   { findRegex, patternMacros }: ScriptRule,
   context: MacroContext
 ): ReturnType<typeof compileScriptPattern> {
   if (patternMacros === "none") return compileScriptPattern(findRegex);
-  const options = patternMacros === "escaped" ? { escapeValue: escapePattern } : {};
+  const options = patternMacros === "escaped" ? { escapeValue: escapeRegExp } : {};
   return compileScriptPattern(expandMacros(findRegex, context, options));
 }
 

@@ -1,5 +1,6 @@
 import { hashText } from "../macros";
 import type { KeyValueStore } from "../platform";
+import { parseJson } from "../text";
 
 export interface PatternOwner {
   type: "script" | "loreKey";
@@ -23,13 +24,9 @@ export interface PatternRecord {
 const RECORD_PREFIX = "regexGuard/pattern/";
 const MARKER_KEY = "regexGuard/running";
 
-function parseRecord(value: string | undefined): PatternRecord[] {
-  try {
-    const record = JSON.parse(value ?? "") as PatternRecord;
-    return typeof record.owner.source === "string" ? [record] : [];
-  } catch {
-    return [];
-  }
+function parseRecord(json = ""): PatternRecord[] {
+  const record = parseJson(json) as Partial<PatternRecord> | null | undefined;
+  return typeof record?.owner?.source === "string" ? [record as PatternRecord] : [];
 }
 
 /** The device-local state of `RegexGuard`. */

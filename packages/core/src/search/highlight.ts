@@ -1,4 +1,5 @@
-import { splitQueryWords } from "./queryWords";
+import { truncateText } from "@inkfern/formats";
+import { escapeRegExp, splitQueryWords } from "../text";
 
 /** In code points. Short enough that the match shows within two lines of full-width text. */
 const LEADING_LENGTH = 24;
@@ -13,7 +14,7 @@ export interface TextSpan {
 export function splitByMatches(text: string, query: string): TextSpan[] {
   const alternatives = splitQueryWords(query)
     .sort((a, b) => b.length - a.length)
-    .map(word => word.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"));
+    .map(escapeRegExp);
   const parts =
     alternatives.length > 0 ? text.split(new RegExp(`(${alternatives.join("|")})`, "i")) : [text];
   return parts
@@ -26,7 +27,7 @@ export function createSnippet(text: string, query: string): string {
   const [first, second] = splitByMatches(text, query);
   const precedingText = first && !first.isMatch && second ? first.text : "";
   const leadingText = [...precedingText].slice(-LEADING_LENGTH).join("");
-  const followingText = text.slice(precedingText.length, precedingText.length + SNIPPET_LENGTH);
+  const followingText = truncateText(text.slice(precedingText.length), SNIPPET_LENGTH);
   if (leadingText === precedingText) return leadingText + followingText;
   return `…${leadingText.replace(/^\S*\s+/, "")}${followingText}`;
 }

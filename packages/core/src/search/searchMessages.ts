@@ -1,8 +1,7 @@
 import { getMessageText, type Message, type Role } from "@inkfern/formats";
-import { parseJson } from "../completion";
 import { createYieldPoint } from "../scheduling";
 import { getMessagePrefix, type Library } from "../storage";
-import { createWordMatcher, splitQueryWords } from "./queryWords";
+import { createWordMatcher, parseJson, splitQueryWords } from "../text";
 
 export const MAX_HIT_COUNT = 100;
 const PAGE_SIZE = 400;

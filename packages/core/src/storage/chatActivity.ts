@@ -1,4 +1,4 @@
-import { getMessageText, type Message, type Role } from "@inkfern/formats";
+import { getMessageText, truncateText, type Message, type Role } from "@inkfern/formats";
 import { filterChanges, type Change, type Database } from "./database";
 import { getChatIdOfMessageKey, getMessagePrefix, getRecordPrefix } from "./keys";
 import { LiveList } from "./liveList";
@@ -53,7 +53,7 @@ async function findLastMessage(
 function toActivity(message: Message): ChatActivity {
   return {
     chatId: message.chatId,
-    excerpt: getMessageText(message).trim().slice(0, EXCERPT_LENGTH),
+    excerpt: truncateText(getMessageText(message).trim(), EXCERPT_LENGTH),
     role: message.role,
     lastMessageAt: message.createdAt
   };

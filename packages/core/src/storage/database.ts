@@ -39,6 +39,10 @@ export function filterChanges<T>(changes: Change[], prefix: string): Change<T>[]
   return changes.filter(({ key }) => key.startsWith(prefix)) as Change<T>[];
 }
 
+export function toDeletions(keys: readonly string[]): Change[] {
+  return keys.map(key => ({ key, value: null }));
+}
+
 /** JSON values over a `KeyValueStore`: the single path of every observable write. */
 export class Database {
   private readonly hooks = new Set<WriteHook>();

@@ -1,5 +1,5 @@
-import type { ChatListItem } from "./listItems";
 import type { Library } from "./library";
+import { listCharacterChats, listScopedScripts, listUsedAvatarIds } from "./relations";
 
 // An interrupted deletion leaves either a complete entity or records that nothing refers to.
 
@@ -9,13 +9,6 @@ export async function deleteChat(library: Library, chatId: string): Promise<void
   await library.chatSummaries.remove(chatId);
   await library.drafts.save(chatId, "");
   await library.messages.removeAll(chatId);
-}
-
-export async function listCharacterChats(
-  library: Library,
-  characterId: string
-): Promise<ChatListItem[]> {
-  return (await library.chats.list.getAll()).filter(chat => chat.characterId === characterId);
 }
 
 /** Also deletes the character's chats and scoped regex scripts. Linked lorebooks stay. */
@@ -44,15 +37,12 @@ export async function deleteAvatarIfUnused(
   library: Library,
   avatarId: string | null | undefined
 ): Promise<void> {
-  if (!avatarId) return;
-  const characters = await library.characters.list.getAll();
-  const personas = await library.personas.list.getAll();
-  const isUsed = [...characters, ...personas].some(speaker => speaker.avatarId === avatarId);
-  if (!isUsed) await library.images.remove(avatarId);
+  if (!avatarId || (await listUsedAvatarIds(library)).has(avatarId)) return;
+  await library.images.remove(avatarId);
 }
 
 async function deleteScopedScripts(library: Library, ownerId: string): Promise<void> {
-  for (const { id, scope } of await library.regexScripts.list.getAll()) {
-    if (scope.type !== "global" && scope.ownerId === ownerId) await library.regexScripts.remove(id);
+  for (const { id } of await listScopedScripts(library, ownerId)) {
+    await library.regexScripts.remove(id);
   }
 }

@@ -15,5 +15,6 @@ export type {
 export { toPresetListItem } from "./listItems";
 export * from "./liveList";
 export { toPreferences, type Preferences } from "./preferenceRepository";
+export * from "./relations";
 export type { Repository } from "./repository";
 export { migrateStore, NewerSchemaError, SCHEMA_VERSION } from "./schema";

@@ -1,9 +1,9 @@
 import type { Draft, Message } from "@inkfern/formats";
-import type { Change, ChangeOrigin, Database } from "./database";
+import { toDeletions, type Change, type ChangeOrigin, type Database } from "./database";
 import { applyPatch, createEntity, type Clock, type Identity, type Patch } from "./entity";
 import { getMessageKey, getMessagePrefix, type MessagePosition } from "./keys";
 
-const BATCH_SIZE = 200;
+const DELETION_BATCH_SIZE = 200;
 
 export interface PageRequest {
   limit: number;
@@ -33,19 +33,6 @@ export class MessageRepository {
 
   async getLast(chatId: string): Promise<Message | undefined> {
     return (await this.getPageBefore(chatId, { limit: 1 }))[0];
-  }
-
-  /** Passes each page after `cursor` to `visitPage`, oldest first. */
-  async forEachPage(
-    chatId: string,
-    visitPage: (messages: Message[]) => void | Promise<void>,
-    cursor?: string
-  ): Promise<void> {
-    const page = await this.getPageAfter(chatId, { limit: BATCH_SIZE, cursor });
-    const last = page.at(-1);
-    if (!last) return;
-    await visitPage(page);
-    return this.forEachPage(chatId, visitPage, getMessageKey(last));
   }
 
   /** Stores `draft` at the index after the chat's last message. */
@@ -85,13 +72,13 @@ export class MessageRepository {
   }
 
   async removeAll(chatId: string): Promise<void> {
-    const range = { prefix: getMessagePrefix(chatId), limit: BATCH_SIZE, reverse: true };
+    const range = { prefix: getMessagePrefix(chatId), limit: DELETION_BATCH_SIZE, reverse: true };
     let keys: string[];
     do {
       keys = await this.database.store.scanKeys(range);
-      const deletions = keys.map(key => ({ key, value: null }));
+      const deletions = toDeletions(keys);
       await this.database.write(() => deletions);
-    } while (keys.length === BATCH_SIZE);
+    } while (keys.length === DELETION_BATCH_SIZE);
   }
 
   subscribe(

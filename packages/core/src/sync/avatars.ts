@@ -1,7 +1,8 @@
 import pLimit from "p-limit";
 import { BackendError, type BackendErrorCode } from "../api";
+import { listUsedAvatarIds, toDeletions } from "../storage";
 import type { RejectionReason } from "./journal";
-import { readState, toDeletions, writeSyncChanges, type SyncContext } from "./syncContext";
+import { readState, writeSyncChanges, type SyncContext } from "./syncContext";
 
 /** The server's limit; a larger image is rejected without being sent. */
 const MAX_AVATAR_BYTES = 16 * 1024 * 1024;
@@ -60,12 +61,7 @@ export async function downloadQueuedAvatars(context: SyncContext): Promise<void>
   const prefix = keys.avatarDownloadPrefix;
   const avatarIds = (await library.store.scanKeys({ prefix })).map(key => key.slice(prefix.length));
   if (avatarIds.length === 0) return;
-  const speakers = [
-    ...(await library.characters.list.getAll()),
-    ...(await library.personas.list.getAll())
-  ];
-  const usedIds = new Set(speakers.map(({ avatarId }) => avatarId));
-
+  const usedIds = await listUsedAvatarIds(library);
   let completedCount = 0;
   await transferAvatars(avatarIds, async id => {
     if (usedIds.has(id) && !(await library.images.files.getUri(id))) {

@@ -2,7 +2,13 @@
  * A chat and its messages are separate records, but a deletion applies to the whole chat: a later
  * change to any part of it, on another device, undoes the deletion of the chat and its character.
  */
-import { deleteCharacter, deleteChat, getMessagePrefix, listCharacterChats } from "../storage";
+import {
+  deleteCharacter,
+  deleteChat,
+  getMessagePrefix,
+  listCharacterChats,
+  toDeletions
+} from "../storage";
 import { createEntryChange, readEntry, type JournalEntry } from "./journal";
 import {
   CHAT_KINDS,
@@ -12,7 +18,7 @@ import {
   getRecordKind,
   type SyncedEntity
 } from "./records";
-import { toDeletions, writeSyncChanges, type SyncContext } from "./syncContext";
+import { writeSyncChanges, type SyncContext } from "./syncContext";
 import { RESTARTED_PULL } from "./syncState";
 
 /** A null `value` is a tombstone. */

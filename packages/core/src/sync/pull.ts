@@ -1,5 +1,5 @@
 import { BackendError, type ApiSchemas } from "../api";
-import { NewerSchemaError, RECORD_PREFIX, SCHEMA_VERSION } from "../storage";
+import { NewerSchemaError, RECORD_PREFIX, SCHEMA_VERSION, toDeletions } from "../storage";
 import { applyRemoteChanges } from "./applyChanges";
 import {
   deleteOrphanedRecords,
@@ -8,13 +8,7 @@ import {
 } from "./deletionConflicts";
 import { findEntity, isRecordKey, parseEntity } from "./records";
 import type { RecordVersion } from "./syncApi";
-import {
-  readState,
-  toDeletions,
-  updateState,
-  writeSyncChanges,
-  type SyncContext
-} from "./syncContext";
+import { readState, updateState, writeSyncChanges, type SyncContext } from "./syncContext";
 import { measureClock, RESTARTED_PULL, type SyncState } from "./syncState";
 
 type Page = ApiSchemas["PullResponse"];

@@ -1,5 +1,10 @@
-import { getMessageText, type Chat, type Entity, type Message } from "@inkfern/formats";
-import { parseJson } from "../completion";
+import {
+  getMessageText,
+  truncateText,
+  type Chat,
+  type Entity,
+  type Message
+} from "@inkfern/formats";
 import {
   getChatIdOfMessageKey,
   getRecordPrefix,
@@ -7,6 +12,7 @@ import {
   type Library,
   type RecordKind
 } from "../storage";
+import { parseJson } from "../text";
 
 const LABEL_LENGTH = 80;
 const MAX_KEY_LENGTH = 256;
@@ -72,7 +78,7 @@ export interface RecordDescription {
 export function describeRecord(key: string, entity?: SyncedEntity): RecordDescription {
   const kind = getRecordKind(key);
   const text = kind === "message" && entity && getMessageText(entity as Message);
-  return { kind, label: (text || entity?.name || entity?.title || "").slice(0, LABEL_LENGTH) };
+  return { kind, label: truncateText(text || entity?.name || entity?.title || "", LABEL_LENGTH) };
 }
 
 /** Resolves to undefined when the record is missing or unreadable. */

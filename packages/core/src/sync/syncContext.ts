@@ -39,7 +39,3 @@ export function updateState(context: SyncContext, patch: Partial<SyncState>): Pr
   const key = context.keys.state;
   return writeSyncChanges(context, state => [{ key, value: { ...state, ...patch } }]);
 }
-
-export function toDeletions(keys: string[]): Change[] {
-  return keys.map(key => ({ key, value: null }));
-}

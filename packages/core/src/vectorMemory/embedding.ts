@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from "fflate";
+import { fromByteArray, toByteArray } from "base64-js";
 import { hashText } from "../macros";
 import { countTerms } from "./terms";
 
@@ -28,11 +28,11 @@ export function encodeEmbedding(text: string): string {
     countTerms(text),
     ([term, count]) => (getDimension(term) << COUNT_BITS) | Math.min(count, MAX_COUNT)
   );
-  return btoa(strFromU8(new Uint8Array(entries.buffer), true));
+  return fromByteArray(new Uint8Array(entries.buffer));
 }
 
 export function decodeEmbedding(encoded: string): Embedding {
-  const entries = new Uint32Array(strToU8(atob(encoded), true).buffer);
+  const entries = new Uint32Array(toByteArray(encoded).buffer);
   return { entries, termCount: entries.reduce((sum, entry) => sum + (entry & MAX_COUNT), 0) };
 }
 

@@ -4,6 +4,7 @@ import {
   filterChanges,
   getChatIdOfMessageKey,
   getRecordPrefix,
+  toDeletions,
   type Change,
   type WriteHook
 } from "../storage";
@@ -27,8 +28,7 @@ export function createInvalidationHook(store: KeyValueStore): WriteHook {
 
 /** The version key sorts last and is removed first, so a partly removed index is never used. */
 export async function listIndexRemovals(store: KeyValueStore, chatId: string): Promise<Change[]> {
-  const keys = await store.scanKeys({ prefix: getIndexPrefix(chatId), reverse: true });
-  return keys.map(key => ({ key, value: null }));
+  return toDeletions(await store.scanKeys({ prefix: getIndexPrefix(chatId), reverse: true }));
 }
 
 async function listStaleMarkers(store: KeyValueStore, changes: Change[]): Promise<Change[]> {

@@ -1,7 +1,9 @@
-import type { Named } from "@inkfern/formats";
+import { createWordMatcher, splitQueryWords } from "@inkfern/core/text";
+import { truncateText, type Named } from "@inkfern/formats";
 
 /** A list with fewer items than this has no search field. */
 export const MIN_SEARCHABLE_COUNT = 8;
+const EXCERPT_LENGTH = 200;
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
@@ -15,15 +17,12 @@ export function filterByQuery<T>(
   query: string,
   getText: (item: T) => string
 ): readonly T[] {
-  const words = query.toLowerCase().match(/\S+/g);
-  if (!words) return items;
-  return items.filter(item => {
-    const text = getText(item).toLowerCase();
-    return words.every(word => text.includes(word));
-  });
+  const words = splitQueryWords(query);
+  const matchesQuery = createWordMatcher(words);
+  return words.length === 0 ? items : items.filter(item => matchesQuery(getText(item)));
 }
 
 /** The start of `text` on one line, for a row's subtitle. */
 export function toExcerpt(text: string): string {
-  return text.slice(0, 200).replace(/\s+/g, " ").trim();
+  return truncateText(text, EXCERPT_LENGTH).replace(/\s+/g, " ").trim();
 }

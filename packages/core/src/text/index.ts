@@ -1,0 +1,3 @@
+export * from "./escapeRegExp";
+export * from "./parseJson";
+export * from "./queryWords";
