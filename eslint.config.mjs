@@ -42,6 +42,18 @@ const MISSING_ON_HERMES = {
   ]
 };
 
+const FAILS_ONLY_ON_PHONES = [
+  {
+    selector:
+      "JSXExpressionContainer > LogicalExpression[operator='&&'] > .left:matches([name=/[cC]ount$/], [property.name=/^length$|^size$|[cC]ount$/])",
+    message: "A 0 outside <Text> throws on a phone. Compare the number."
+  },
+  {
+    selector: "TemplateElement[value.raw=/text-transparent/]",
+    message: "Android draws transparent text black. Use text-onImage/0."
+  }
+];
+
 const STAND_INS = { regex: "/(dev|test)(/|$)", message: "Production code imports no stand-in." };
 const HOSTS = { group: ["@inkfern/web", "@inkfern/mobile"], message: "Imports point one way." };
 const REACT = { regex: "^react", message: "The packages are independent of React." };
@@ -97,7 +109,8 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       "no-restricted-globals": ["error", ...MISSING_ON_HERMES.globals],
-      "no-restricted-properties": ["error", ...MISSING_ON_HERMES.properties]
+      "no-restricted-properties": ["error", ...MISSING_ON_HERMES.properties],
+      "no-restricted-syntax": ["error", ...FAILS_ONLY_ON_PHONES]
     }
   },
   restrictImports("packages/formats/src/**", [HOSTS, REACT, CORE]),

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import type { ColorRole } from "../styles/palette";
 import { useTheme } from "../styles/theme";
+import { MAX_HEADER_FONT_SCALE } from "../styles/typography";
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -74,6 +75,7 @@ export function Button({
         variant={text}
         color={foreground}
         numberOfLines={size === "regular" ? undefined : 1}
+        maxFontSizeMultiplier={size === "chip" ? MAX_HEADER_FONT_SCALE : undefined}
         style={tw`shrink text-center`}
       >
         {label}

@@ -21,7 +21,8 @@ export function Gradient({ stops, direction = "vertical" }: GradientProps): Reac
   ));
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}>
-      <Svg width="100%" height="100%">
+      {/* Android caches a shape's path, so one in percentages would not follow a resize. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           {direction === "radial" ? (
             <RadialGradient id={gradientId}>{stopElements}</RadialGradient>
@@ -37,7 +38,7 @@ export function Gradient({ stops, direction = "vertical" }: GradientProps): Reac
             </LinearGradient>
           )}
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

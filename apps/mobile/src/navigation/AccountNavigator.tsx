@@ -35,9 +35,16 @@ const SCREENS: ScreenMap = {
   ...walletScreens
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: "slide_from_right",
+  // iOS 26 otherwise goes back on any horizontal drag, also on a slider or a reply.
+  fullScreenGestureEnabled: false
+} as const;
+
 export function AccountNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: "slide_from_right" }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {Object.entries(SCREENS).map(([name, getComponent]) => (
         <Stack.Screen
           key={name}

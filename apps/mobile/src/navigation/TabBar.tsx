@@ -3,7 +3,7 @@ import Library from "lucide-react-native/icons/library-big";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon, Logo, Text, Touchable } from "../components";
 import { useIsWideWindow } from "../hooks";
 import { useTheme } from "../styles/theme";
@@ -13,6 +13,9 @@ const TABS = [
   { name: "Chats", icon: MessageCircle, labelKey: "tabs.chats" }
 ] as const;
 
+/** The iOS inset has room above the home indicator. Android's can be filled by its buttons. */
+const INSET_OVERLAP = Platform.OS === "ios" ? 8 : 0;
+
 /** A bottom bar, or a side rail in a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const isRail = useIsWideWindow();
   const barStyle = isRail
     ? [tw`items-center gap-6`, { paddingTop: insets.top + 16, paddingLeft: insets.left }]
-    : { paddingBottom: Math.max(insets.bottom - 8, 4) };
+    : { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 4) };
   return (
     <View style={[tw`bg-surface`, barStyle]}>
       {isRail && <Logo size={40} />}

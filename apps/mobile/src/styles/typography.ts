@@ -1,7 +1,18 @@
-import { Platform, type TextStyle } from "react-native";
+import { PixelRatio, Platform, type TextStyle } from "react-native";
 
 const fontFamily = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
 const monospaceFamily = Platform.select({ ios: "Menlo", default: "monospace" });
+
+/** Layouts hold up to 200% text. The largest iOS setting would exceed 350%. */
+export const MAX_FONT_SCALE = 2;
+
+/** Headers do not scroll, so their text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
+/** The system's text size, as a multiple of the default. */
+export function getFontScale(): number {
+  return Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+}
 
 export const TYPOGRAPHY = {
   display: { fontFamily, fontSize: 34, lineHeight: 42, fontWeight: "700", letterSpacing: -0.8 },

@@ -14,6 +14,7 @@ export function ProgressBar({
   const percentage = Math.round(Math.min(1, fraction || 0) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -25,7 +25,12 @@ export function Skeleton({ style, children }: SkeletonProps): ReactElement {
   }, [opacity]);
 
   return (
-    <Animated.View role="progressbar" aria-label={t("loading")} style={[style, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t("loading")}
+      style={[style, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );

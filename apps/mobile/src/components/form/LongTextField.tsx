@@ -1,5 +1,5 @@
 import { estimateTokenCount } from "@inkfern/core/tokens";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../../styles/theme";
 import { Section } from "../layout/SettingsGroup";
@@ -15,8 +15,6 @@ export interface LongTextFieldProps extends FieldProps {
   placeholder: string;
   onChange: (value: string) => void;
   previewLineCount?: number;
-  /** Header actions of the full-screen editor. */
-  editorActions?: ReactNode;
 }
 
 /** A preview with a token count that opens the full-screen editor. */
@@ -49,9 +47,7 @@ export function LongTextField(props: LongTextFieldProps): ReactElement {
           placeholder={placeholder}
           onChange={onChange}
           onClose={() => setIsEditing(false)}
-        >
-          {props.editorActions}
-        </TextEditor>
+        />
       )}
     </Section>
   );

@@ -1,8 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { useTheme } from "../../styles/theme";
+import { getFontScale } from "../../styles/typography";
 import { SettingsItem } from "../layout/SettingsItem";
 import { TextInput } from "./TextInput";
+
+const INPUT_WIDTH = 96;
+/** Leaves room for the row's title. */
+const MAX_INPUT_WIDTH = 152;
 
 export interface NumberItemProps {
   title: string;
@@ -26,6 +31,7 @@ export function NumberItem(props: NumberItemProps): ReactElement {
   const [typedText, setTypedText] = useState("");
   const text = Object.is(parseNumber(typedText), value) ? typedText : String(value ?? "");
   const signedKeyboard = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
+  const width = Math.min(INPUT_WIDTH * getFontScale(), MAX_INPUT_WIDTH);
   return (
     <SettingsItem
       title={title}
@@ -36,6 +42,8 @@ export function NumberItem(props: NumberItemProps): ReactElement {
           aria-label={title}
           aria-invalid={error !== undefined}
           keyboardType={allowsNegative ? signedKeyboard : "number-pad"}
+          // The iOS number pad has no return key; this adds a bar with one.
+          enterKeyHint="done"
           selectTextOnFocus
           placeholder={placeholder}
           value={text}
@@ -43,7 +51,7 @@ export function NumberItem(props: NumberItemProps): ReactElement {
             setTypedText(nextText);
             onChange(parseNumber(nextText));
           }}
-          style={tw`min-h-11 w-24 rounded-tile bg-canvas px-3 py-0 text-right`}
+          style={[tw`min-h-11 rounded-tile bg-canvas px-3 py-0 text-right`, { width }]}
         />
       }
     />

@@ -1,12 +1,13 @@
 import { estimateTokenCount } from "@inkfern/core/tokens";
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View, type TextInput as NativeTextInput } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../styles/theme";
 import { Button } from "../Button";
 import { FullScreenModal } from "../overlay/FullScreenModal";
+import { ErrorText } from "../feedback/ErrorText";
 import { Text } from "../Text";
 import { TextInput } from "./TextInput";
 
@@ -14,7 +15,7 @@ interface TextEditorProps {
   title: string;
   value: string;
   placeholder?: string;
-  /** Shown below the text, because a toast would be behind the editor. */
+  /** Shown below the text. */
   error?: string;
   /** Called on every keystroke, so closing the editor loses nothing. */
   onChange: (value: string) => void;
@@ -29,10 +30,12 @@ export function TextEditor(props: TextEditorProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const inputRef = useRef<NativeTextInput>(null);
   return (
     <FullScreenModal
       title={title}
       onClose={onClose}
+      onShow={() => inputRef.current?.focus()}
       headerActions={
         <>
           {children}
@@ -48,19 +51,17 @@ export function TextEditor(props: TextEditorProps): ReactElement {
           ]}
         >
           <TextInput
+            ref={inputRef}
             aria-label={title}
             multiline
-            autoFocus
+            // Android opens no keyboard for an input that is focused before its window shows.
+            autoFocus={Platform.OS !== "android"}
             value={value}
             placeholder={placeholder}
             onChangeText={onChange}
             style={tw`flex-1 rounded-group bg-surface p-4`}
           />
-          {error !== undefined && (
-            <Text role="alert" variant="caption" color="danger" style={tw`px-1`}>
-              {error}
-            </Text>
-          )}
+          {error !== undefined && <ErrorText message={error} />}
           <Text variant="caption" color="textMuted" style={tw`px-1 text-right`}>
             {t("tokens", { count: estimateTokenCount(value) })}
           </Text>

@@ -3,7 +3,7 @@ import { useContext, type ReactElement, type Ref } from "react";
 import { Platform, TextInput as NativeTextInput } from "react-native";
 import type { TextInputProps as NativeTextInputProps } from "react-native";
 import { useTheme } from "../../styles/theme";
-import { TYPOGRAPHY } from "../../styles/typography";
+import { MAX_FONT_SCALE, TYPOGRAPHY } from "../../styles/typography";
 import { IsInSheetContext } from "../overlay/Sheet";
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -24,6 +24,7 @@ export function TextInput({ variant = "message", style, ...props }: TextInputPro
   const { lineHeight, ...font } = TYPOGRAPHY[variant];
   return (
     <Input
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       selectionColor={Platform.OS === "ios" ? colors.accent : undefined}
       cursorColor={colors.accent}

@@ -3,11 +3,16 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../styles/theme";
+import { MAX_HEADER_FONT_SCALE } from "../../styles/typography";
 import { IconButton } from "../Button";
 import { Text } from "../Text";
+
+/** The space between a focused input and the keyboard. It holds a `ScreenFooter`. */
+const KEYBOARD_CLEARANCE = 104;
+const FOOTER_PADDING = 16;
 
 interface ContainerProps {
   children: ReactNode;
@@ -53,7 +58,13 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
     <View style={[tw`w-full max-w-content self-center`, { paddingTop: top }]}>
       <View style={tw`min-h-14 flex-row items-center gap-1 pl-1 pr-2`}>
         <BackButton onPress={onBack} />
-        <Text variant="header" role="heading" numberOfLines={1} style={tw`flex-1`}>
+        <Text
+          variant="header"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={tw`flex-1`}
+        >
           {title}
         </Text>
         {children}
@@ -72,7 +83,7 @@ export function ScreenScrollView({ children, ref }: ScreenScrollViewProps): Reac
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={48}
+      bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       style={tw`flex-1`}
       contentContainerStyle={[
@@ -85,18 +96,17 @@ export function ScreenScrollView({ children, ref }: ScreenScrollViewProps): Reac
   );
 }
 
-/** A row of main actions below the scrolling content. */
+/** A row of main actions below the scrolling content. It stays above the keyboard. */
 export function ScreenFooter({ children }: ContainerProps): ReactElement {
   const { tw } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
   return (
-    <View
-      style={[
-        tw`w-full max-w-content self-center flex-row gap-2.5 px-4 pt-3`,
-        { paddingBottom: Math.max(bottom, 16) }
-      ]}
-    >
-      {children}
-    </View>
+    <KeyboardStickyView offset={{ opened: paddingBottom - FOOTER_PADDING }} style={tw`bg-canvas`}>
+      <View
+        style={[tw`w-full max-w-content self-center flex-row gap-2.5 px-4 pt-3`, { paddingBottom }]}
+      >
+        {children}
+      </View>
+    </KeyboardStickyView>
   );
 }

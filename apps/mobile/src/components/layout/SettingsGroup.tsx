@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useTheme } from "../../styles/theme";
+import { ErrorText } from "../feedback/ErrorText";
 import { Text } from "../Text";
 
 interface SectionProps {
@@ -15,7 +16,6 @@ interface SectionProps {
 /** A label above any content, and a hint or an error below it. */
 export function Section({ label, hint, error, children }: SectionProps): ReactElement {
   const { tw } = useTheme();
-  const note = error ?? hint;
   return (
     <View style={tw`gap-1.5`}>
       {label !== undefined && (
@@ -24,14 +24,10 @@ export function Section({ label, hint, error, children }: SectionProps): ReactEl
         </Text>
       )}
       {children}
-      {note !== undefined && (
-        <Text
-          variant="caption"
-          color={error ? "danger" : "textMuted"}
-          role={error ? "alert" : undefined}
-          style={tw`px-1`}
-        >
-          {note}
+      {error !== undefined && <ErrorText message={error} />}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="textMuted" style={tw`px-1`}>
+          {hint}
         </Text>
       )}
     </View>

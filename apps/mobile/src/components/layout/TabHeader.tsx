@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "../../styles/theme";
+import { MAX_HEADER_FONT_SCALE } from "../../styles/typography";
 import { IconButton } from "../Button";
 import { Text } from "../Text";
 
@@ -21,7 +22,13 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={[tw`flex-row items-center gap-2.5 px-4 pb-2`, { paddingTop: top + 12 }]}>
-      <Text variant="title" role="heading" numberOfLines={1} style={tw`flex-1`}>
+      <Text
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={tw`flex-1`}
+      >
         {title}
       </Text>
       {children}

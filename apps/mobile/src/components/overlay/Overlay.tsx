@@ -1,9 +1,10 @@
 import { Portal } from "@gorhom/portal";
 import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
-import { createStore } from "zustand";
+import { createStore, useStore } from "zustand";
 
-export const coveringOverlayCountStore = createStore<number>()(() => 0);
+/** The ids of the overlays that take input, the topmost last. */
+export const overlayStackStore = createStore<string[]>()(() => []);
 
 interface OverlayProps {
   label: string;
@@ -43,27 +44,29 @@ function PortalOverlay({
   const requestClose = useEffectEvent(onRequestClose);
   // The host renders all portals as one array. Without a key, removing one shifts the next into
   // its component state.
-  const portalKey = useId();
+  const overlayId = useId();
+  const isCovered = useStore(overlayStackStore, ids => ids.slice(0, -1).includes(overlayId));
 
   useEffect(() => {
     if (isClosing) return;
     Keyboard.dismiss();
-    coveringOverlayCountStore.setState(count => count + 1);
+    overlayStackStore.setState(ids => [...ids, overlayId], true);
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       requestClose();
       return true;
     });
     return () => {
       subscription.remove();
-      coveringOverlayCountStore.setState(count => count - 1);
+      overlayStackStore.setState(ids => ids.filter(id => id !== overlayId), true);
     };
-  }, [isClosing]);
+  }, [isClosing, overlayId]);
 
   return (
     <Portal>
       <View
-        key={portalKey}
-        aria-hidden={isClosing}
+        key={overlayId}
+        collapsable={false}
+        aria-hidden={isClosing || isCovered}
         onAccessibilityEscape={onRequestClose}
         style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? "none" : "auto" }]}
       >

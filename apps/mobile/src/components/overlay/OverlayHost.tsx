@@ -4,15 +4,16 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { useTheme } from "../../styles/theme";
 import { ConfirmationDialog } from "./ConfirmationDialog";
-import { coveringOverlayCountStore } from "./Overlay";
+import { overlayStackStore } from "./Overlay";
 
 /** Renders sheets and dialogs above `children`, and hides `children` from screen readers. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const { tw } = useTheme();
-  const isCovered = useStore(coveringOverlayCountStore, count => count > 0);
+  const isCovered = useStore(overlayStackStore, ids => ids.length > 0);
   return (
     <PortalProvider>
-      <View aria-hidden={isCovered} style={tw`flex-1`}>
+      {/* A flattened view is created when it is hidden, which detaches every native screen. */}
+      <View collapsable={false} aria-hidden={isCovered} style={tw`flex-1`}>
         {children}
       </View>
       <ConfirmationDialog />

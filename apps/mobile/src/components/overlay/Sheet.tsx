@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetBackdrop } from "@gorhom/bottom-sheet";
 import type { BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
@@ -11,6 +11,7 @@ import { useTheme } from "../../styles/theme";
 import { IconButton } from "../Button";
 import { Text } from "../Text";
 import { Overlay } from "./Overlay";
+import { SheetScrollView } from "./SheetScrollView";
 
 const ANIMATION = { duration: 220 };
 const MAX_WIDTH = 560;
@@ -88,7 +89,7 @@ function SheetPanel(props: SheetContentProps): ReactElement {
   const { isOpen, onClose, title, subtitle, children } = props;
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
 
@@ -116,10 +117,7 @@ function SheetPanel(props: SheetContentProps): ReactElement {
         { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }
       ]}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...tw`gap-3 px-4`, paddingBottom: bottom + 20 }}
-      >
+      <SheetScrollView>
         <View style={tw`-mr-2 flex-row items-center gap-2`}>
           <View style={tw`flex-1`}>
             <Text variant="heading" role="heading" numberOfLines={2}>
@@ -140,7 +138,7 @@ function SheetPanel(props: SheetContentProps): ReactElement {
           />
         </View>
         <IsInSheetContext value>{children}</IsInSheetContext>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheet>
   );
 }

@@ -44,7 +44,7 @@ export function CodeInput({ label, code, hasError, onChange }: CodeInputProps): 
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         // iOS delivers no touches to a view with an opacity of 0.01 or less.
-        style={tw`absolute inset-0 text-transparent opacity-2`}
+        style={tw`absolute inset-0 text-onImage/0 opacity-2`}
       />
     </View>
   );

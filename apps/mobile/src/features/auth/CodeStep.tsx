@@ -1,7 +1,8 @@
 import { BackendError } from "@inkfern/core/api";
-import { useEffect, useState, type ReactElement } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { BackHandler, Platform, View } from "react-native";
 import { Button, Section, showToast } from "../../components";
 import { useAction } from "../../hooks";
 import { describeError } from "../../i18n/describeError";
@@ -41,6 +42,18 @@ export function CodeStep({ request, onChangeEmail }: CodeStepProps): ReactElemen
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string>();
   const [resendSeconds, restartCountdown] = useCountdown(request.resendAfterSeconds);
+
+  // The step is not a screen, so Android's Back would close the app.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onChangeEmail();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onChangeEmail])
+  );
 
   function showError(error: unknown): void {
     const isWrongCode = error instanceof BackendError && error.code === "invalid_code";

@@ -14,7 +14,10 @@ export const ChatBackground = memo(function ChatBackground({ name }: { name: str
   ];
   return (
     <View style={tw`absolute inset-0 overflow-hidden`}>
-      <View style={tw`absolute -top-[35%] left-0 h-full w-[170%]`}>
+      {/* Android rasterizes an SVG on the UI thread at its layout size, so it is laid out small. */}
+      <View
+        style={[tw`absolute left-[68%] top-[5%] h-[20%] w-[34%]`, { transform: [{ scale: 5 }] }]}
+      >
         <Gradient direction="radial" stops={stops} />
       </View>
     </View>

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Avatar, BackButton, Button, IconButton, Text, Touchable } from "../../components";
 import { useTheme } from "../../styles/theme";
+import { MAX_HEADER_FONT_SCALE } from "../../styles/typography";
 import { GemChip } from "../wallet";
 import { appendPrice, useChatView } from "./chatView";
 
@@ -41,11 +42,21 @@ export function ChatHeader({ modelName }: { modelName: string }): ReactElement {
           >
             <Avatar name={character.name} avatarId={character.avatarId} size={36} />
             <View style={tw`flex-1`}>
-              <Text variant="header" role="heading" numberOfLines={1}>
+              <Text
+                variant="header"
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {character.name}
               </Text>
               {chat.title !== "" && (
-                <Text variant="caption" color="textMuted" numberOfLines={1}>
+                <Text
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
                   {chat.title}
                 </Text>
               )}

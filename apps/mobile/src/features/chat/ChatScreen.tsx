@@ -1,12 +1,5 @@
 import { createChatContext, MessageWindow, type BaseChatSetup } from "@inkfern/core/chat";
-import {
-  useDeferredValue,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useState,
-  type ReactElement
-} from "react";
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -33,10 +26,8 @@ import { useSessionEffects } from "./useSessionEffects";
 
 const COMPOSER_GAP = 10;
 
-export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactElement {
+export function ChatScreen({ route }: ScreenProps<"Chat">): ReactElement {
   const { chatId, messageKey } = route.params;
-  // Back starts only at the screen's edge, because a swipe on a reply changes its version.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   return <ChatLoader key={chatId} chatId={chatId} messageKey={messageKey} />;
 }
 

@@ -9,6 +9,9 @@ import type { LibraryEntry } from "./libraryEntries";
 
 export const CARD_ASPECT_RATIO = 3 / 4;
 
+/** The card's height is fixed, and larger text would overflow its top. */
+const MAX_CAPTION_SCALE = 1.4;
+
 export const CharacterCard = memo(function CharacterCard({
   character,
   lastChatAt
@@ -32,10 +35,21 @@ export const CharacterCard = memo(function CharacterCard({
       />
       <View style={tw`px-3 pb-3 pt-10`}>
         <Gradient stops={[0, 0.58, 0.78].map(opacity => ({ color: colors.scrim, opacity }))} />
-        <Text variant="strong" color="onImage" numberOfLines={2}>
+        <Text
+          variant="strong"
+          color="onImage"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+        >
           {character.name}
         </Text>
-        <Text variant="caption" color="onImage" numberOfLines={1} style={tw`opacity-85`}>
+        <Text
+          variant="caption"
+          color="onImage"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          style={tw`opacity-85`}
+        >
           {lastChatAt === undefined ? t("noChats") : formatRelativeTime(lastChatAt)}
         </Text>
       </View>

@@ -51,6 +51,8 @@ export function SamplerSlider({
         />
         <Slider
           aria-label={title}
+          // The native slider does not read the aria properties.
+          accessibilityLabel={title}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={field.value}

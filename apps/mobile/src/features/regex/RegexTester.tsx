@@ -39,6 +39,7 @@ function useTestRun(
   return run;
 }
 
+/** The text is transparent white, because Android draws `transparent`, whose value is 0, black. */
 function HighlightedText({
   text,
   ranges
@@ -49,19 +50,14 @@ function HighlightedText({
   for (const { start, end } of ranges.slice(0, MAX_HIGHLIGHT_COUNT)) {
     spans.push(
       text.slice(offset, start),
-      <Text
-        key={start}
-        testID="regex-match"
-        variant="message"
-        style={tw`bg-gem/25 text-transparent`}
-      >
+      <Text key={start} testID="regex-match" variant="message" style={tw`bg-gem/25 text-onImage/0`}>
         {text.slice(start, end)}
       </Text>
     );
     offset = end;
   }
   return (
-    <Text aria-hidden variant="message" style={tw`px-3.5 py-3.5 text-transparent`}>
+    <Text aria-hidden variant="message" style={tw`px-3.5 py-3.5 text-onImage/0`}>
       {spans}
       {/* The zero-width space keeps a final empty line as tall as it is in the input. */}
       {`${text.slice(offset)}\u200b`}

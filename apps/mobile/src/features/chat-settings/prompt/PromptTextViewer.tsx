@@ -70,7 +70,6 @@ export function PromptTextViewer({ document, onClose }: PromptTextViewerProps): 
   const { bottom } = useSafeAreaInsets();
   const { clipboard, haptics } = useServices();
   const blocks = useMemo(() => splitIntoBlocks(document), [document]);
-  // A toast would be hidden behind the modal on phones.
   const [isCopied, setIsCopied] = useState(false);
   const copyText = useAction(async () => {
     await clipboard.writeText(toClipboardText(document));
