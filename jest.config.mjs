@@ -19,6 +19,7 @@ export default {
   projects: [
     { ...nodeProject, displayName: "packages", roots: ["<rootDir>/packages"] },
     { ...nodeProject, displayName: "web", roots: ["<rootDir>/apps/web"] },
-    "<rootDir>/apps/mobile"
+    "<rootDir>/apps/mobile",
+    "<rootDir>/apps/mobile/jest.android.config.js"
   ]
 };
