@@ -1,6 +1,7 @@
 import { defineConfig, mergeConfig } from "vite";
 import { VitePWA, type VitePWAOptions } from "vite-plugin-pwa";
 import { createBaseConfig } from "./vite/baseConfig.ts";
+import { createClassicScriptPlugin } from "./vite/classicScriptPlugin.ts";
 import { createContentSecurityPolicyPlugin } from "./vite/contentSecurityPolicyPlugin.ts";
 
 // The worker registers after the page has loaded, and caches only the build's own files.
@@ -20,6 +21,10 @@ const serviceWorkerOptions: Partial<VitePWAOptions> = {
 
 export default defineConfig(({ mode }) =>
   mergeConfig(createBaseConfig(mode), {
-    plugins: [createContentSecurityPolicyPlugin(), VitePWA(serviceWorkerOptions)]
+    plugins: [
+      createClassicScriptPlugin(),
+      createContentSecurityPolicyPlugin(),
+      VitePWA(serviceWorkerOptions)
+    ]
   })
 );
