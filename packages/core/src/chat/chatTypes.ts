@@ -66,7 +66,7 @@ export interface ChatSessionState {
   isBusy: boolean;
   /** The sent message and its reply. They replace stored messages with the same `id`. */
   pendingMessages: readonly Message[];
-  /** The reply in progress; it changes about 15 times a second. */
+  /** The reply in progress; it changes about 10 times a second. */
   liveReply: (Swipe & { messageId: string }) | null;
   notice: ChatNotice | null;
 }

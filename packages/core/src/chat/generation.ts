@@ -11,7 +11,7 @@ import type { GenerationPlan } from "./prepareGeneration";
 import { ReplyRecorder } from "./replyRecorder";
 import { createThrottle } from "./throttle";
 
-const RENDER_INTERVAL_MS = 64;
+const RENDER_INTERVAL_MS = 100;
 const SAVE_INTERVAL_MS = 1000;
 
 interface GenerationHost {

@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 24;
+const TIME_SLICE_MS = 16;
 
 /**
  * Returns a function for a long job to await between steps. It lets the UI render once a time
