@@ -1,4 +1,5 @@
 import { getMessageText, type Message } from "@inkfern/formats";
+import { createYieldPoint } from "../scheduling";
 import { createTermMatcher, getDimension, type Embedding } from "./embedding";
 import { countTerms } from "./terms";
 
@@ -36,13 +37,20 @@ function listTerms(messages: readonly QueryMessage[]): string[] {
 }
 
 /** The indexes of the chunks that share a term with `query`, by descending BM25 score. */
-export function rankChunks(embeddings: ReadonlyMap<number, Embedding>, query: Query): number[] {
+export async function rankChunks(
+  liveEmbeddings: ReadonlyMap<number, Embedding>,
+  query: Query
+): Promise<number[]> {
+  // A write can change the index at a yield point.
+  const embeddings = new Map(liveEmbeddings);
+  const yieldToUi = createYieldPoint();
   const terms = Array.from(query, ([dimension, weight]) => ({ dimension, weight, chunkCount: 0 }));
   const forEachMatch = createTermMatcher(terms);
   let totalTermCount = 0;
   for (const embedding of embeddings.values()) {
     totalTermCount += embedding.termCount;
     forEachMatch(embedding, term => void term.chunkCount++);
+    await yieldToUi();
   }
   for (const term of terms) {
     term.weight *= Math.log(
@@ -50,15 +58,17 @@ export function rankChunks(embeddings: ReadonlyMap<number, Embedding>, query: Qu
     );
   }
 
-  const chunks = Array.from(embeddings, ([chunkIndex, embedding]) => {
+  const chunks: { chunkIndex: number; score: number }[] = [];
+  for (const [chunkIndex, embedding] of embeddings) {
     const relativeLength = (embedding.termCount * embeddings.size) / totalTermCount;
     const lengthNorm = BM25_K1 * (1 - BM25_B + BM25_B * relativeLength);
     const chunk = { chunkIndex, score: 0 };
     forEachMatch(embedding, ({ weight }, count) => {
       chunk.score += (weight * count * (BM25_K1 + 1)) / (count + lengthNorm);
     });
-    return chunk;
-  });
+    chunks.push(chunk);
+    await yieldToUi();
+  }
   return chunks
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score || b.chunkIndex - a.chunkIndex)

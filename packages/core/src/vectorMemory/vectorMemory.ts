@@ -44,7 +44,8 @@ export class VectorMemory {
   ): Promise<MessageChunk[]> {
     await updateIndex(this.library, chatId, { signal });
     const chunks: MessageChunk[] = [];
-    for (const chunkIndex of rankChunks(await this.getEmbeddings(chatId), buildQuery(messages))) {
+    const ranking = await rankChunks(await this.getEmbeddings(chatId), buildQuery(messages));
+    for (const chunkIndex of ranking) {
       if (chunkIndex > getChunkIndex(firstHistoryIndex)) continue;
       const chunk = await readChunk(this.library.database, chatId, chunkIndex);
       if ((chunk.at(-1)?.index ?? Infinity) < firstHistoryIndex) chunks.push(chunk);
