@@ -50,11 +50,19 @@ body {
   box-shadow: inset 0 0 0 4px var(--canvas);
 }
 
-/* Text fields show their focus with the caret and their own border. */
+/* A text field gets a thinner ring, because it also matches `:focus-visible` after a click. The
+   ring of a search field surrounds its icons too. */
 textarea:focus-visible,
-input:not([type="checkbox"], [type="radio"], [type="range"]):focus-visible {
-  outline: none;
+input:not([type="range"]):focus-visible,
+:has(> [role="searchbox"]:focus-visible) {
+  outline: 1px solid var(--focus-ring);
+  outline-offset: -1px;
   box-shadow: none;
+}
+
+input[role="searchbox"]:focus-visible,
+:is(input, textarea)[aria-invalid="true"]:focus-visible {
+  outline: none;
 }
 
 /* The stack navigator hides a covered screen with `display: none`. A virtualized list in it would
