@@ -2,7 +2,7 @@ import { saveSummary } from "@inkfern/core/memory";
 import { seedChat } from "@inkfern/core/test/memoryLibrary";
 import { createCharacterDraft, createChatDraft, createMessageDraft } from "@inkfern/formats";
 import { createLorebookDraft, createLoreEntry, createPersonaDraft } from "@inkfern/formats";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, waitForPortraits } from "../support/captureScreen";
 import { createChatOptions } from "../support/chat";
 import { createTextsWithFact, openChatPanel } from "../support/chatPanels";
 import { expect, test } from "../support/fixtures";
@@ -68,6 +68,7 @@ test("empty chat list", async ({ page, openApp }) => {
 test("chat list", async ({ page, openApp }) => {
   await openApp({ account: { dailyGems: 42 }, seed: seedChatList, path: "/chats" });
   await expect(page.getByText("Draft:")).toBeVisible();
+  await waitForPortraits(page, 6);
   await captureScreen(page, "chats");
   await page.getByRole("searchbox").fill("the");
   await expect(page.getByRole("heading", { name: "Messages" })).toBeVisible();

@@ -1,9 +1,10 @@
 import type { Library } from "@inkfern/core/storage";
 import { seedChat } from "@inkfern/core/test/memoryLibrary";
 import { createPersonaDraft, createQuickReplySetDraft } from "@inkfern/formats";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, waitForPortraits } from "../support/captureScreen";
 import { createChatOptions, sendMessage } from "../support/chat";
 import { expect, test } from "../support/fixtures";
+import { loadSampleCharacters } from "../support/sampleCharacters";
 
 const STORY = [
   "*The lantern gutters as Mira spreads the chart across a barrel.* “The tide turns at midnight. After that, the causeway belongs to the sea.”",
@@ -22,7 +23,8 @@ const path = ({ chat }) => `/chat/${chat.id}`;
 
 async function seedStory(library: Library) {
   const seeded = await seedChat(library, STORY);
-  await library.characters.update(seeded.character.id, { name: "Mira Vale", promptName: "Mira" });
+  const [{ name, avatarId }] = await loadSampleCharacters(library);
+  await library.characters.update(seeded.character.id, { name, avatarId, promptName: "Mira" });
   const persona = await library.personas.create(createPersonaDraft({ name: "Rowan" }));
   await library.preferences.set("defaultPersonaId", persona.id);
   await library.messages.update(await library.messages.getLast(seeded.chat.id), ({ swipes }) => ({
@@ -62,6 +64,7 @@ test("chat", async ({ page, context, openApp }) => {
     page.getByRole("button", { name, exact: true }).click();
   await openApp({ account: { purchasedGems: 42 }, seed: seedStory, path });
   await page.getByRole("button", { name: "Regenerate · 1 gem" }).waitFor();
+  await waitForPortraits(page, 1);
   await captureScreen(page, "chat");
 
   await clickButton("Next reply");

@@ -1,5 +1,5 @@
 import { createCharacterDraft, createChatDraft, createMessageDraft } from "@inkfern/formats";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, waitForPortraits } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { loadSampleCharacters } from "../support/sampleCharacters";
 
@@ -49,6 +49,7 @@ test("empty library", async ({ page, openApp }) => {
 test("filled library", async ({ page, openApp }) => {
   await openApp({ account: CLAIMED_ACCOUNT, seed: seedLibrary });
   await expect(page.getByRole("button", { name: "Mira Vale" })).toBeVisible();
+  await waitForPortraits(page, 4);
   await captureScreen(page, "library");
   await page.getByRole("searchbox").fill("exploration");
   await captureScreen(page, "library-search");
@@ -62,6 +63,7 @@ test("character", async ({ page, openApp }) => {
     path: ({ mira }) => `/character/${mira.id}`
   });
   await expect(page.getByRole("heading", { name: "Mira Vale" })).toBeVisible();
+  await waitForPortraits(page, 1);
   await captureScreen(page, "character");
   for (const [rowName, name] of [
     ["First message", "greetings"],
