@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import type { ColorRole } from "../styles/palette";
 import { useTheme } from "../styles/theme";
 import { MAX_HEADER_FONT_SCALE } from "../styles/typography";
@@ -20,15 +20,26 @@ const VARIANTS = {
   overlay: { background: "scrim/55", foreground: "onImage" }
 } as const satisfies Record<string, { background: string; foreground: ColorRole }>;
 
+/** `target` pads a small shape to 44 points and takes the padding back out of the layout. */
 const SIZES = {
-  regular: { shape: "min-h-13 px-5 py-2 gap-2 rounded-card", text: "strong", icon: 18, slop: 0 },
+  regular: {
+    target: "rounded-card",
+    shape: "min-h-13 px-5 py-2 gap-2 rounded-card",
+    text: "strong",
+    icon: 18
+  },
   compact: {
+    target: "min-w-11 py-1 -my-1 rounded-full",
     shape: "min-h-9 px-3.5 py-1 gap-1.5 rounded-full",
     text: "control",
-    icon: 16,
-    slop: 4
+    icon: 16
   },
-  chip: { shape: "min-h-7 px-3 py-1 gap-1.5 rounded-full", text: "label", icon: 14, slop: 8 }
+  chip: {
+    target: "min-w-11 py-2 -my-2 rounded-full",
+    shape: "min-h-7 px-3 py-1 gap-1.5 rounded-full",
+    text: "label",
+    icon: 14
+  }
 } as const;
 
 interface BaseButtonProps extends Omit<TouchableProps, "children" | "onPress"> {
@@ -57,30 +68,31 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { tw, colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
-  const { shape, text, icon: iconSize, slop } = SIZES[size];
+  const { target, shape, text, icon: iconSize } = SIZES[size];
   return (
     <Touchable
       aria-busy={isLoading}
-      hitSlop={slop}
       onPress={() => !isLoading && onPress()}
-      style={[tw`${shape} flex-row items-center justify-center bg-${background}`, style]}
+      style={[tw.style(target), style]}
       {...props}
     >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />
-      ) : (
-        icon && <Icon icon={icon} size={iconSize} color={foreground} />
-      )}
-      <Text
-        variant={text}
-        color={foreground}
-        numberOfLines={size === "regular" ? undefined : 1}
-        maxFontSizeMultiplier={size === "chip" ? MAX_HEADER_FONT_SCALE : undefined}
-        style={tw`shrink text-center`}
-      >
-        {label}
-      </Text>
-      {trailingIcon && <Icon icon={trailingIcon} size={iconSize} color={foreground} />}
+      <View style={tw`${shape} grow flex-row items-center justify-center bg-${background}`}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />
+        ) : (
+          icon && <Icon icon={icon} size={iconSize} color={foreground} />
+        )}
+        <Text
+          variant={text}
+          color={foreground}
+          numberOfLines={size === "regular" ? undefined : 1}
+          maxFontSizeMultiplier={size === "chip" ? MAX_HEADER_FONT_SCALE : undefined}
+          style={tw`shrink text-center`}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size={iconSize} color={foreground} />}
+      </View>
     </Touchable>
   );
 }

@@ -1,9 +1,11 @@
+import User from "lucide-react-native/icons/user";
 import { useEffect, useState, type ReactElement } from "react";
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useLibrary } from "../session";
 import { getPortraitGradient } from "../styles/palette";
 import { useTheme } from "../styles/theme";
 import { Gradient } from "./Gradient";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 interface PortraitSource {
@@ -57,6 +59,7 @@ export function Portrait(props: PortraitProps): ReactElement {
   const { name, avatarId, style, monogramSize, resolution = "thumbnail" } = props;
   const { tw } = useTheme();
   const uri = useImageUri(avatarId, resolution);
+  const monogram = getMonogram(name);
   const monogramStyle = { fontSize: monogramSize, lineHeight: monogramSize * 1.25, opacity: 0.92 };
   return (
     <View
@@ -69,9 +72,15 @@ export function Portrait(props: PortraitProps): ReactElement {
             direction="diagonal"
             stops={getPortraitGradient(name).map(color => ({ color }))}
           />
-          <Text variant="title" color="onImage" allowFontScaling={false} style={monogramStyle}>
-            {getMonogram(name)}
-          </Text>
+          {monogram ? (
+            <Text variant="title" color="onImage" allowFontScaling={false} style={monogramStyle}>
+              {monogram}
+            </Text>
+          ) : (
+            <View>
+              <Icon icon={User} size={monogramSize} color="onImage" />
+            </View>
+          )}
         </>
       )}
       {typeof uri === "string" && (

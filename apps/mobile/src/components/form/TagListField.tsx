@@ -62,7 +62,7 @@ export function TagListField(props: TagListFieldProps): ReactElement {
           submitBehavior="submit"
           autoCapitalize="none"
           autoCorrect={false}
-          style={tw`min-h-9 w-32 grow px-1.5 py-0`}
+          style={tw`-my-1 min-h-11 w-32 grow rounded-tile px-1.5 py-0`}
         />
       </View>
     </Section>

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { ColorRole } from "../../styles/palette";
 import { useTheme } from "../../styles/theme";
+import { getFontScale } from "../../styles/typography";
 import { SwitchTrack } from "../form/Switch";
 import { Icon, IconTile, type IconComponent, type Tone } from "../Icon";
 import { Text } from "../Text";
@@ -40,6 +41,7 @@ interface SettingsItemProps
   indicator?: ReactNode;
 }
 
+/** A value or an accessory that needs over half of the row wraps below the title. */
 export function SettingsItem({
   title,
   titleColor,
@@ -59,39 +61,46 @@ export function SettingsItem({
   ...touchableProps
 }: SettingsItemProps): ReactElement {
   const { tw } = useTheme();
-  const rowStyle = tw`flex-1 min-h-13.5 flex-row items-center gap-3 py-2 pl-3.5 ${accessory ? "pr-1" : "pr-3.5"}`;
+  const lineScale = Math.max(1, Math.round(getFontScale()));
+  const rowStyle = tw`flex-1 min-w-1/2 min-h-13.5 flex-row items-center gap-3 py-2 pl-3.5 ${accessory ? "pr-1" : "pr-3.5"}`;
   const content = (
     <>
       {leading}
-      <View style={tw`flex-1`}>
-        <View style={tw`flex-row items-center gap-2`}>
-          <Text color={titleColor} numberOfLines={2} style={tw`shrink`}>
-            {title}
-          </Text>
-          {badge}
+      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3`}>
+        <View style={tw`min-w-1/2 flex-1`}>
+          <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+            <Text color={titleColor} numberOfLines={2 * lineScale} style={tw`shrink`}>
+              {title}
+            </Text>
+            {badge}
+          </View>
+          {Boolean(subtitle) && (
+            <Text
+              variant="caption"
+              color={subtitleColor}
+              numberOfLines={subtitleLineCount * lineScale}
+            >
+              {subtitle}
+            </Text>
+          )}
+          {Boolean(warning) && (
+            <Text variant="caption" color="warning">
+              {warning}
+            </Text>
+          )}
         </View>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
-            {subtitle}
-          </Text>
-        )}
-        {Boolean(warning) && (
-          <Text variant="caption" color="warning">
-            {warning}
+        {Boolean(value) && (
+          <Text color="textMuted" numberOfLines={1} style={tw`shrink`}>
+            {value}
           </Text>
         )}
       </View>
-      {Boolean(value) && (
-        <Text color="textMuted" numberOfLines={1} style={tw`max-w-2/5`}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {indicator}
     </>
   );
   return (
-    <View style={tw`flex-row items-center`}>
+    <View style={tw`flex-row flex-wrap items-center justify-end`}>
       {onPress ? (
         <Touchable feedback="tint" onPress={() => onPress()} style={rowStyle} {...touchableProps}>
           {content}
@@ -99,7 +108,7 @@ export function SettingsItem({
       ) : (
         <View style={rowStyle}>{content}</View>
       )}
-      {accessory && <View style={tw`flex-row items-center pr-2`}>{accessory}</View>}
+      {accessory && <View style={tw`flex-row items-center py-1.25 pr-2`}>{accessory}</View>}
     </View>
   );
 }

@@ -100,7 +100,7 @@ export function EntityListScreen<Item extends ListItem>(
       {isEmpty ? (
         <EmptyState {...empty}>
           <Button icon={Plus} label={labels.create} onPress={onCreate} />
-          <Button variant="surface" icon={Download} label={labels.import} onPress={onImport} />
+          <Button variant="soft" icon={Download} label={labels.import} onPress={onImport} />
         </EmptyState>
       ) : (
         <LoadableView loadable={loadable} onRetry={list.load}>

@@ -55,8 +55,8 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactElement 
       >
         <Avatar name={entry.characterName} avatarId={entry.avatarId} size={isHit ? 40 : 54} />
         <View style={tw`flex-1 gap-0.5`}>
-          <View style={tw`flex-row items-center gap-2`}>
-            <Text variant="strong" numberOfLines={1} style={tw`flex-1`}>
+          <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+            <Text variant="strong" numberOfLines={1} style={tw`min-w-1/2 flex-1`}>
               {title}
             </Text>
             <Text variant="caption" color="textMuted" numberOfLines={1}>

@@ -22,7 +22,7 @@ export function GenerationProgress({ onCancel }: { onCancel: () => void }): Reac
         </Skeleton>
       }
     >
-      <Button variant="surface" label={t("common:actions.cancel")} onPress={onCancel} />
+      <Button variant="soft" label={t("common:actions.cancel")} onPress={onCancel} />
     </EmptyState>
   );
 }

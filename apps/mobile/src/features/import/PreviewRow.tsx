@@ -45,7 +45,7 @@ export function PreviewRow({ item, onToggle, onChooseCharacter }: PreviewRowProp
           label={t("chat.changeCharacter")}
           aria-label={t("chat.changeCharacterOf", { name: title })}
           onPress={() => onChooseCharacter(item)}
-          style={tw`mb-2.5 ml-14.5 mr-3.5 self-start`}
+          style={tw`mb-0.5 ml-14.5 mr-3.5 self-start`}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import {
   Button,
   EmptyState,
@@ -24,6 +24,9 @@ import { DailyClaimCard, GemChip } from "../wallet";
 import { CardFanIllustration } from "./CardFanIllustration";
 import { CharacterGrid, CharacterGridSkeleton } from "./CharacterGrid";
 import { createLibraryEntries } from "./libraryEntries";
+
+/** In a shorter window, the illustration would push every action out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 function useLibraryActions() {
   const { t } = useTranslation(["library", "common"]);
@@ -45,10 +48,11 @@ function useLibraryActions() {
 
 function EmptyLibrary(): ReactElement {
   const { t } = useTranslation("library");
+  const { height } = useWindowDimensions();
   const { importFiles, create, generate } = useLibraryActions();
   return (
     <EmptyState
-      illustration={<CardFanIllustration />}
+      illustration={height >= MIN_ILLUSTRATED_HEIGHT && <CardFanIllustration />}
       title={t("empty.title")}
       message={t("empty.message")}
     >

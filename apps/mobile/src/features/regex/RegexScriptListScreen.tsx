@@ -62,7 +62,7 @@ export function RegexScriptListScreen({ navigation }: ScreenProps<"RegexScripts"
         <Badge tone={isSuspended ? "warning" : "danger"} label={t(`problems.${problem.type}`)} />
       ),
       subtitle: isSuspended ? t(`problems.${problem.suspension.reason}`) : toExcerpt(findRegex),
-      subtitleLineCount: isSuspended ? 3 : 1,
+      subtitleLineCount: isSuspended ? 5 : 1,
       onPress: () => navigation.navigate("RegexScript", { scriptId: id }),
       toggle: {
         label: t("enabledSwitch", { name }),

@@ -2,7 +2,7 @@ import { countGenerations, resolveQuickReply } from "@inkfern/core/quickReplies"
 import type { QuickReply, QuickReplySet } from "@inkfern/formats";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { showToast, Text, Touchable } from "../../../components";
 import { useListItems } from "../../../hooks";
@@ -61,21 +61,24 @@ export function QuickReplyBar(): ReactElement | null {
       aria-label={t("quickReplies.label")}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={tw`gap-2 px-3 py-1`}
+      contentContainerStyle={tw`gap-2 px-3`}
     >
       {chips.map(({ set, item, label, generationCount }) => (
         <Touchable
           key={`${set.id}/${item.id}`}
           aria-label={appendPrice(label, generationCount * replyGemCost)}
-          hitSlop={4}
           disabled={isBusy}
           onPress={() => void runItem(item, set)}
-          style={tw`min-h-9 flex-row items-center gap-1.5 rounded-full bg-surface px-3.5 py-1`}
+          style={tw`min-w-11 rounded-full py-1`}
         >
-          <Text variant="control" numberOfLines={1}>
-            {label}
-          </Text>
-          <GemPrice gemCount={generationCount * replyGemCost} />
+          <View
+            style={tw`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full bg-surface px-3.5 py-1`}
+          >
+            <Text variant="control" numberOfLines={1}>
+              {label}
+            </Text>
+            <GemPrice gemCount={generationCount * replyGemCost} />
+          </View>
         </Touchable>
       ))}
     </ScrollView>

@@ -86,7 +86,7 @@ function Actions(props: ActionRowProps): ReactElement {
       variant="soft"
       label={appendPrice(label, replyGemCost)}
       onPress={() => void session.generateReply({ type })}
-      style={tw`my-1 shrink`}
+      style={tw`my-0 shrink`}
     />
   );
 

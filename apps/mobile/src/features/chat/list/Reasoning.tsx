@@ -30,7 +30,7 @@ export function Reasoning({ text, options, isInProgress }: ReasoningProps): Reac
         label={t(isInProgress ? "message.thinking" : "message.reasoning")}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={tw`mt-0.5 self-start`}
+        style={tw`-mt-1.5 self-start`}
       />
       {isExpanded && (
         <View style={tw`border-l-2 border-separator pl-3`}>

@@ -56,10 +56,10 @@ export const common = {
     offlineTitle: "You’re offline",
     crashTitle: "Something went wrong",
     crash: "Your characters and chats are safe. Try opening Inkfern again.",
-    unknown: "Something went wrong. Please try again.",
+    unknown: "Something went wrong. Try again.",
     unreachable: "Can’t reach Inkfern. Check your connection and try again.",
     rateLimited: "Too many tries. Wait a little and try again.",
-    server: "Inkfern’s server had a problem. Please try again.",
+    server: "Inkfern’s server had a problem. Try again.",
     writeFailed: "Couldn’t save. Free up some space on this device and try again.",
     unreadable: "An item on this device is damaged and can’t be opened. It hasn’t been changed.",
     newerSchema: "Your library was saved by a newer Inkfern. Update the app to open it."

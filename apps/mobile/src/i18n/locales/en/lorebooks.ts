@@ -80,8 +80,8 @@ export const lorebooks = {
       afterCharacter: "After character",
       beforeExamples: "Before examples",
       afterExamples: "After examples",
-      beforeAuthorsNote: "Above author’s note",
-      afterAuthorsNote: "Below author’s note",
+      beforeAuthorsNote: "Above Author’s Note",
+      afterAuthorsNote: "Below Author’s Note",
       atDepth: "In the chat",
       outlet: "At an outlet"
     },

@@ -52,6 +52,6 @@ export const memory = {
     superseded: "The summary changed while a new one was being written, so your version was kept.",
     summary_too_long: "The summary is too long for this model to add to. Shorten it and try again.",
     model_unavailable: "This chat’s model isn’t available. Choose another in Chat Settings.",
-    failed: "The model didn’t finish a summary. Please try again."
+    failed: "The model didn’t finish a summary. Try again."
   }
 } as const;

@@ -30,8 +30,8 @@ export const personas = {
     position: "Position",
     positions: {
       inPrompt: "Before character",
-      beforeAuthorsNote: "Above author’s note",
-      afterAuthorsNote: "Below author’s note",
+      beforeAuthorsNote: "Above Author’s Note",
+      afterAuthorsNote: "Below Author’s Note",
       atDepth: "In the chat",
       none: "Not sent"
     }
