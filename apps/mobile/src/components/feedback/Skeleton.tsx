@@ -17,11 +17,11 @@ interface SkeletonProps {
 
 export function Skeleton({ style, children }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0.45);
+  const opacity = useSharedValue(0.6);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.9, { duration: 900 }), -1, true));
+    opacity.set(withRepeat(withTiming(1, { duration: 900 }), -1, true));
   }, [opacity]);
 
   return (

@@ -5,7 +5,6 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { ColorRole } from "../../styles/palette";
 import { useTheme } from "../../styles/theme";
-import { getFontScale } from "../../styles/typography";
 import { SwitchTrack } from "../form/Switch";
 import { Icon, IconTile, type IconComponent, type Tone } from "../Icon";
 import { Text } from "../Text";
@@ -61,7 +60,6 @@ export function SettingsItem({
   ...touchableProps
 }: SettingsItemProps): ReactElement {
   const { tw } = useTheme();
-  const lineScale = Math.max(1, Math.round(getFontScale()));
   const rowStyle = tw`flex-1 min-w-1/2 min-h-13.5 flex-row items-center gap-3 py-2 pl-3.5 ${accessory ? "pr-1" : "pr-3.5"}`;
   const content = (
     <>
@@ -69,17 +67,13 @@ export function SettingsItem({
       <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-3`}>
         <View style={tw`min-w-1/2 flex-1`}>
           <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-            <Text color={titleColor} numberOfLines={2 * lineScale} style={tw`shrink`}>
+            <Text color={titleColor} numberOfLines={2} style={tw`shrink`}>
               {title}
             </Text>
             {badge}
           </View>
           {Boolean(subtitle) && (
-            <Text
-              variant="caption"
-              color={subtitleColor}
-              numberOfLines={subtitleLineCount * lineScale}
-            >
+            <Text variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           )}
