@@ -9,15 +9,18 @@ import {
   type ParseResult
 } from "@inkfern/formats";
 import { strFromU8 } from "fflate";
-import { CHUNK_LENGTH, collectBytes, joinBytes, type ImportSource } from "./importSource";
+import { CHUNK_LENGTH, collectBytes, joinBytes, sliceBytes } from "./importSource";
+import type { ImportSource } from "./importSource";
 import { ImportProblemError } from "./problems";
 
 const HEAD_LENGTH = 64 * 1024;
+/** The bytes of a chat that are parsed and stored between two yield points. */
+const STEP_LENGTH = 128 * 1024;
 /** A header with many variables can be longer than `HEAD_LENGTH`, so its first key also decides. */
 const CHAT_HEADER_START = /^[^{[]{0,3}\{"(chat_metadata|user_name)":/;
 
 export interface ParseOptions {
-  /** Awaited after each chunk, with the fraction of the file that has been read. */
+  /** Awaited after each step, with the fraction of the file that has been read. */
   finishStep: (fraction: number) => Promise<void>;
   /** Receives all of a chat's messages, in order and in batches. */
   visitMessages?: (messages: ImportedMessage[]) => Promise<void>;
@@ -56,15 +59,16 @@ export async function parseSource(
   let readLength = 0;
   for await (const chunk of source.readChunks()) {
     if (readLength === 0 && isLongChat(source, chunk)) chatParser = createChatParser(source.name);
-    if (chatParser) {
-      const messages = chatParser.push(chunk);
-      await visitMessages?.(messages);
-    } else {
+    if (!chatParser) {
       assertSizeWithinLimit(source, false);
       chunks.push(chunk);
     }
-    readLength += chunk.length;
-    await finishStep(readLength / source.size);
+    for (const slice of sliceBytes(chunk, STEP_LENGTH)) {
+      const messages = chatParser?.push(slice);
+      if (messages) await visitMessages?.(messages);
+      readLength += slice.length;
+      await finishStep(readLength / source.size);
+    }
   }
 
   const bytes = joinBytes(chunks);
