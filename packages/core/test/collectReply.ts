@@ -1,6 +1,6 @@
 import type { CompletionClient, ReplyOptions, ReplyRequest } from "../src/completion";
 
-export const REPLY_REQUEST: ReplyRequest = {
+const REPLY_REQUEST: ReplyRequest = {
   messages: [
     { role: "system", content: "You are Mira." },
     { role: "user", content: "Hello" }

@@ -76,7 +76,7 @@ test("a payment that finishes after sign-out is not sent", async () => {
   expect(recordPurchase).not.toHaveBeenCalled();
 });
 
-test("a full device does not hide a credited purchase", async () => {
+test("a failed storage write does not hide a credited purchase", async () => {
   const { recorder, store } = setUp();
   store.remainingWriteCount = 0;
   expect(await recorder.purchaseProduct("gems_100")).toBe("credited");

@@ -9,7 +9,7 @@ import { CancelledError } from "../scheduling";
 export type PurchaseOutcome =
   "credited" | "pending" | "cancelled" | "failed" | "unrecorded" | "rejected";
 
-export interface RestoreResult {
+interface RestoreResult {
   restoredCount: number;
   /** Purchases of other accounts, and receipts that the backend refused. */
   refusedCount: number;

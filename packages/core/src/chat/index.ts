@@ -3,7 +3,7 @@ export { createChatContext } from "./chatContext";
 export { ChatEngine } from "./chatEngine";
 export type { ChatSession } from "./chatSession";
 export { resolveBaseSetup, resolveChatSetup } from "./chatSetup";
-export type { BaseChatSetup, ChatSetup } from "./chatSetup";
+export type { BaseChatSetup } from "./chatSetup";
 export type { ChatNotice, ChatProblem } from "./chatTypes";
 export { deleteMessage, editMessage, selectSwipe } from "./messageActions";
 export { MessageWindow, type MessageRange } from "./messageWindow";

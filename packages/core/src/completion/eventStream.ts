@@ -6,7 +6,7 @@ import { CompletionError } from "./completionError";
 /** How long a response may stay open after its last event. A clean end keeps the connection. */
 const CLOSE_TIMEOUT_MS = 250;
 
-export interface EventStreamRequest {
+interface EventStreamRequest {
   url: string;
   body: object;
   idleTimeoutMs: number;
@@ -17,7 +17,7 @@ export interface EventStreamRequest {
   onEvent: (data: string) => boolean;
 }
 
-export type EventStreamResult = { isEventStream: true } | { isEventStream: false; body: string };
+type EventStreamResult = { isEventStream: true } | { isEventStream: false; body: string };
 
 /**
  * Posts `body` and reports the response's server-sent events as they arrive. Rejects with

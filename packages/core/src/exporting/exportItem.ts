@@ -20,7 +20,7 @@ export type ExportRequest =
   | { kind: "lorebook" | "preset" | "quickReplySet" | "chat"; id: string }
   | { kind: "personas" | "regexScripts"; ids: readonly string[] };
 
-export interface ExportedFile extends OutgoingFile {
+interface ExportedFile extends OutgoingFile {
   mimeType: string;
 }
 

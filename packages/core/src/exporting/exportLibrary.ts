@@ -24,7 +24,7 @@ export interface ExportProgress {
   totalCount: number;
 }
 
-export interface LibraryExportOptions extends ExportContext {
+interface LibraryExportOptions extends ExportContext {
   zipArchiver: ZipArchiver;
   onProgress?: (progress: ExportProgress) => void;
 }
@@ -35,7 +35,7 @@ export interface OmittedRecord {
   name: string | undefined;
 }
 
-export interface LibraryExportResult {
+interface LibraryExportResult {
   outcome: "shared" | "cancelled";
   /** The records that are damaged and therefore missing from the archive. */
   omitted: OmittedRecord[];

@@ -1,7 +1,2 @@
 export { exportItem, type ExportRequest } from "./exportItem";
-export {
-  exportLibrary,
-  type ExportProgress,
-  type LibraryExportResult,
-  type OmittedRecord
-} from "./exportLibrary";
+export { exportLibrary, type ExportProgress, type OmittedRecord } from "./exportLibrary";

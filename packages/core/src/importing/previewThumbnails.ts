@@ -6,7 +6,7 @@ import { readSourceBytes } from "./parseSource";
 const THUMBNAIL_OPTIONS = { maxSize: 160, format: "jpeg" } as const;
 
 /** Resolves to JPEG bytes, or to undefined when the image cannot be decoded or `signal` aborts. */
-export type ThumbnailLoader = (
+type ThumbnailLoader = (
   source: ImportSource,
   signal: AbortSignal
 ) => Promise<Uint8Array | undefined>;

@@ -1,4 +1,5 @@
-import { Inflate, strFromU8 } from "fflate";
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { Inflate } from "fflate";
 import type { PickedFile } from "../platform";
 import { collectBytes, iterateRange, sliceBytes, type ImportSource } from "./importSource";
 import { ImportProblemError } from "./problems";
@@ -113,7 +114,7 @@ function parseDirectory(directory: DataView, entryCount: number): ZipEntry[] {
     assertIntact(extraEnd <= directory.byteLength);
     const name = new Uint8Array(directory.buffer, directory.byteOffset + nameStart, nameLength);
     const entry = {
-      path: normalizePath(strFromU8(name)),
+      path: normalizePath(legacyHookDecode(name)),
       isEncrypted: (directory.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
       method: directory.getUint16(offset + 10, true),
       compressedSize: directory.getUint32(offset + 20, true),

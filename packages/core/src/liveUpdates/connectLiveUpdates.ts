@@ -2,7 +2,7 @@ import { io } from "socket.io-client";
 
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-export interface LiveUpdateOptions {
+interface LiveUpdateOptions {
   baseUrl: string;
   token: string;
   onWalletChanged: () => void;

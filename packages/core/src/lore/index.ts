@@ -4,7 +4,6 @@ export type {
   ActivationReason,
   LorebooksBySource,
   LoreResult,
-  MatchLocation,
   ScanMessage,
   TriggeredLore
 } from "./loreTypes";

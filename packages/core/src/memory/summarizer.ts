@@ -10,7 +10,7 @@ import { readSummary, saveSummary, SummaryError } from "./summaryRecord";
 /** A device-local record: the message `index` from which an unfinished auto-summary is retried. */
 const RETRY_INDEX_PREFIX = "autoSummaryRetry/";
 
-export interface SummarizerEnvironment {
+interface SummarizerEnvironment {
   library: Library;
   /** Aborted at sign-out, which cancels every summary. */
   signal: AbortSignal;

@@ -10,7 +10,7 @@ const SUMMARY_RESERVE_SHARE = 0.15;
 const MIN_TRANSCRIPT_SHARE = 0.2;
 
 /** The messages of one summary request. */
-export interface SummaryBatch {
+interface SummaryBatch {
   messages: Message[];
   transcript: SummaryRequest["messages"];
   /** The `summaryUpToIndex` once the batch is summarized. */

@@ -7,7 +7,7 @@ export const CONTEXT_SIZE_RANGE = { min: 2_048, max: PRESET_RANGES.contextSize.m
 const MAX_FIELD_LENGTH = 2_000;
 
 // React Native's URL accepts any string, so the syntax is checked here. It excludes user
-// information, queries and fragments, which could disguise the host or swallow the endpoint path.
+// information, queries and fragments, which could obscure the host or displace the endpoint path.
 const BASE_URL_PATTERN = /^https?:\/\/([a-z\d_.-]+|\[[a-f\d:]+\])(:\d{1,5})?(\/[^\s?#\\]*)?$/i;
 const SECURE_URL_PATTERN = /^(https:|http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:|\/|$))/i;
 const ENDPOINT_SUFFIX_PATTERN = /(\/chat\/completions|\/messages)?\/*$/;

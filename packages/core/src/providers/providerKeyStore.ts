@@ -13,7 +13,7 @@ export interface ProviderKey extends Omit<ProviderCredentials, "secret"> {
   secretId: string | null;
 }
 
-export interface ProviderKeyStoreOptions {
+interface ProviderKeyStoreOptions {
   database: Database;
   secretStore: SecretStore;
   /** The account's storage namespace, which separates accounts in the shared `secretStore`. */

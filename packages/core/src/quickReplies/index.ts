@@ -1,4 +1,3 @@
 export { countGenerations, resolveQuickReply } from "./resolveQuickReply";
-export type { ResolvedQuickReply } from "./resolveQuickReply";
 export { runQuickReply } from "./runQuickReply";
 export type { QuickReplyActions } from "./runQuickReply";

@@ -3,7 +3,7 @@ import { RegExpParser, type AST } from "@eslint-community/regexpp";
 /** The choices of an unbounded quantifier, as for a text of 1,024 characters. */
 export const UNBOUNDED_QUANTIFIER_BITS = 10;
 
-export interface PatternAnalysis {
+interface PatternAnalysis {
   /**
    * The base-2 logarithm of the paths that a backtracking engine can try from one start index.
    * Infinity when a repeated group contains a variable quantifier or an alternation.

@@ -2,6 +2,6 @@ export { applyRegexScripts, SCOPE_RANKS, selectRegexScripts } from "./applyRegex
 export { compileKeyPattern, compileScriptPattern } from "./compilePattern";
 export type { Pattern } from "./compilePattern";
 export { RegexGuard } from "./regexGuard";
-export type { PatternOwner, Suspension, SuspensionReason } from "./suspensionStore";
+export type { Suspension } from "./suspensionStore";
 export { getScriptProblem, testRegexScript } from "./testRegexScript";
-export type { RegexTestResult, ScriptProblem } from "./testRegexScript";
+export type { RegexTestResult } from "./testRegexScript";

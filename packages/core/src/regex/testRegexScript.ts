@@ -9,7 +9,7 @@ import type { RegexGuard } from "./regexGuard";
 import { compileScript, getScriptOwner, replaceMatches, type ScriptRule } from "./runScript";
 import type { Suspension } from "./suspensionStore";
 
-export type ScriptProblem =
+type ScriptProblem =
   { type: "invalid"; message: string } | { type: "suspended"; suspension: Suspension };
 
 export type RegexTestResult =

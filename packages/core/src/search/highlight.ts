@@ -5,7 +5,7 @@ import { escapeRegExp, splitQueryWords } from "../text";
 const LEADING_LENGTH = 24;
 const SNIPPET_LENGTH = 240;
 
-export interface TextSpan {
+interface TextSpan {
   text: string;
   isMatch: boolean;
 }

@@ -3,7 +3,7 @@ import { LiveList } from "./liveList";
 
 const DRAFT_PREFIX = "draft/";
 
-export interface ChatDraft {
+interface ChatDraft {
   chatId: string;
   text: string;
 }

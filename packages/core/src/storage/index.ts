@@ -2,16 +2,10 @@ export * from "./accountNamespace";
 export type { ChatActivity } from "./chatActivity";
 export * from "./database";
 export * from "./deletion";
-export type { ChatDraft } from "./draftRepository";
 export { createId, type Clock, type Identity, type Patch } from "./entity";
 export * from "./keys";
 export * from "./library";
-export type {
-  CharacterListItem,
-  ChatListItem,
-  LorebookListItem,
-  PresetListItem
-} from "./listItems";
+export type { CharacterListItem, ChatListItem, PresetListItem } from "./listItems";
 export { toPresetListItem } from "./listItems";
 export * from "./liveList";
 export { toPreferences, type Preferences } from "./preferenceRepository";

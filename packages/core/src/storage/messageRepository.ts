@@ -5,7 +5,7 @@ import { getMessageKey, getMessagePrefix, type MessagePosition } from "./keys";
 
 const DELETION_BATCH_SIZE = 200;
 
-export interface PageRequest {
+interface PageRequest {
   limit: number;
   /** An exclusive bound from `getMessageKey` or `getMessageIndexBound`. */
   cursor?: string;

@@ -15,7 +15,7 @@ export interface Preferences {
   globalVariables: Variables;
 }
 
-export interface PreferenceRecord extends Entity {
+interface PreferenceRecord extends Entity {
   value: Preferences[keyof Preferences];
 }
 

@@ -92,7 +92,7 @@ export class Repository<T extends Entity, ListItem = T> {
     });
   }
 
-  /** A list item is removed before its entity and written after it, so it never dangles. */
+  /** A list item is removed before its entity and written after it, so it never refers to a missing one. */
   private maintainListItems(listPrefix: string, toListItem: (entity: T) => ListItem): void {
     this.database.addWriteHook(changes => {
       const itemChanges = filterChanges<T>(changes, this.prefix).map(({ key, value }) => ({

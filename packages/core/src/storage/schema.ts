@@ -3,7 +3,7 @@ import type { KeyValueStore } from "../platform";
 const VERSION_KEY = "schema-version";
 
 /** Upgrades the store by one version. It must be safe to run again after an interruption. */
-export type Migration = (store: KeyValueStore) => Promise<void>;
+type Migration = (store: KeyValueStore) => Promise<void>;
 
 /** The migration at index N upgrades version N + 1. Append only. */
 const MIGRATIONS: Migration[] = [];

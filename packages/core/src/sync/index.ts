@@ -1,6 +1,6 @@
-export type { Rejection, RejectionReason } from "./journal";
+export type { Rejection } from "./journal";
 export { createSyncApi, type CloudCopy } from "./syncApi";
 export type { SyncProgress } from "./syncContext";
 export { SyncEngine } from "./syncEngine";
-export { SyncScheduler, type SyncActivity } from "./syncScheduler";
+export { SyncScheduler } from "./syncScheduler";
 export { isSyncEnabled, type SyncState } from "./syncState";

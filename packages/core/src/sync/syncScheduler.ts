@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 120_000;
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
-export interface SyncActivity {
+interface SyncActivity {
   isRunning: boolean;
   /** Only reported for work of more than one page or with avatars. */
   progress?: SyncProgress;

@@ -3,7 +3,7 @@ const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const encoder = new TextEncoder();
 
 /** The tokens that a provider spends on the role and delimiters of one message. */
-export const MESSAGE_OVERHEAD_TOKENS = 4;
+const MESSAGE_OVERHEAD_TOKENS = 4;
 
 /** Estimates from the UTF-8 length. The server enforces model limits with the same formula. */
 export function estimateTokenCount(text: string): number {

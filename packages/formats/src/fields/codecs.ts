@@ -39,7 +39,9 @@ const booleanSchema = z.union([
 function createListSchema(splitText: (text: string) => string[]): z.ZodType<string[]> {
   return z.union([
     z.array(z.string()),
-    z.array(textSchema.nullable().catch(null)).transform(items => items.filter(i => i !== null)),
+    z
+      .array(textSchema.nullable().catch(null))
+      .transform(items => items.filter(item => item !== null)),
     textSchema.transform(splitText)
   ]);
 }

@@ -35,8 +35,8 @@ function hasSection(...keys: string[]): Test {
 }
 
 const CHARACTER: Format = { kind: "character" };
-const preset = (presetType: PresetType): Format => ({ kind: "preset", presetType });
-const unsupported = (unsupportedKind: UnsupportedKind): Format => ({
+const createPresetFormat = (presetType: PresetType): Format => ({ kind: "preset", presetType });
+const createUnsupportedFormat = (unsupportedKind: UnsupportedKind): Format => ({
   kind: "unsupported",
   unsupportedKind
 });
@@ -59,35 +59,38 @@ const RULES: [Test, Format][] = [
   [hasShape({ qrList: arraySchema }), { kind: "quickReply" }],
   [hasShape({ quickReplySlots: arraySchema }), { kind: "quickReply" }],
   [isRegexScript, { kind: "regex" }],
-  [hasShape({ data: z.object({ prompts: arraySchema }) }), preset("chatCompletion")],
-  [hasShape({ prompts: arraySchema }), preset("chatCompletion")],
+  [hasShape({ data: z.object({ prompts: arraySchema }) }), createPresetFormat("chatCompletion")],
+  [hasShape({ prompts: arraySchema }), createPresetFormat("chatCompletion")],
   [
     hasAny("prompt_order", "openai_max_tokens", "openai_max_context", "chat_completion_source"),
-    preset("chatCompletion")
+    createPresetFormat("chatCompletion")
   ],
-  [hasAll("name", "input_sequence", "output_sequence"), unsupported("instructTemplate")],
-  [hasAll("name", "story_string"), unsupported("contextTemplate")],
-  [hasAll("name", "content"), preset("systemPrompt")],
+  [
+    hasAll("name", "input_sequence", "output_sequence"),
+    createUnsupportedFormat("instructTemplate")
+  ],
+  [hasAll("name", "story_string"), createUnsupportedFormat("contextTemplate")],
+  [hasAll("name", "content"), createPresetFormat("systemPrompt")],
   [
     source => "temp" in source && hasAny("top_k", "top_p", "rep_pen")(source),
-    preset("textCompletion")
+    createPresetFormat("textCompletion")
   ],
-  [hasAll("name", "prefix", "suffix", "separator"), unsupported("reasoningTemplate")],
-  [hasSection("sysprompt", "preset"), preset("masterExport")],
-  [hasSection("instruct", "context", "reasoning", "srw"), unsupported("masterExport")],
-  [hasAll("presetVersion", "parameters"), preset("novelAi")],
-  [hasAll("temperature", "repetition_penalty"), preset("novelAi")],
-  [hasAll("temperature", "max_context"), preset("novelAi")],
+  [hasAll("name", "prefix", "suffix", "separator"), createUnsupportedFormat("reasoningTemplate")],
+  [hasSection("sysprompt", "preset"), createPresetFormat("masterExport")],
+  [hasSection("instruct", "context", "reasoning", "srw"), createUnsupportedFormat("masterExport")],
+  [hasAll("presetVersion", "parameters"), createPresetFormat("novelAi")],
+  [hasAll("temperature", "repetition_penalty"), createPresetFormat("novelAi")],
+  [hasAll("temperature", "max_context"), createPresetFormat("novelAi")],
   [source => isChatHeader(source) || isChatMessage(source), { kind: "chat" }],
-  [hasAll("savedsettings"), unsupported("koboldLiteChat")],
-  [hasAll("histories"), unsupported("characterAiChat")],
-  [hasAll("data_visible"), unsupported("oobaboogaChat")],
-  [hasShape({ type: z.literal("risuChat") }), unsupported("risuChat")],
-  [hasShape({ messages: arraySchema }), unsupported("agnaiChat")],
+  [hasAll("savedsettings"), createUnsupportedFormat("koboldLiteChat")],
+  [hasAll("histories"), createUnsupportedFormat("characterAiChat")],
+  [hasAll("data_visible"), createUnsupportedFormat("oobaboogaChat")],
+  [hasShape({ type: z.literal("risuChat") }), createUnsupportedFormat("risuChat")],
+  [hasShape({ messages: arraySchema }), createUnsupportedFormat("agnaiChat")],
   [hasAll("char_name"), CHARACTER],
   [source => hasName(source) && hasCardText(source), CHARACTER],
   [hasShape({ data: z.object({ name: z.string(), first_mes: z.string() }) }), CHARACTER],
-  [hasAll("temperature", "top_p"), preset("chatCompletion")]
+  [hasAll("temperature", "top_p"), createPresetFormat("chatCompletion")]
 ];
 
 /** Classifies parsed JSON by its content. Returns undefined for an unknown shape. */

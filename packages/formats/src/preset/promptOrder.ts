@@ -75,7 +75,10 @@ export function writePromptOrder(
     if (item) return isOrderItemEnabled(item) === enabled ? item : { ...item, enabled };
     return enabled || !importedIdentifiers.has(identifier) ? { identifier, enabled } : [];
   });
-  const blockIdentifiers = new Set([...importedIdentifiers, ...blocks.map(b => b.identifier)]);
+  const blockIdentifiers = new Set([
+    ...importedIdentifiers,
+    ...blocks.map(block => block.identifier)
+  ]);
   const isBlockItem = (item: unknown): boolean => blockIdentifiers.has(getIdentifier(item) ?? "");
   const isFirstItem = (item: unknown): boolean =>
     itemsByIdentifier.get(getIdentifier(item) ?? "") === item;

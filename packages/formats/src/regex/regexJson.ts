@@ -65,7 +65,9 @@ const placement: Codec<RegexPlacement[]> = {
     const codes = placementCodes.decode(raw) ?? [];
     if (isEqual(codes, [LEGACY_DISPLAY_CODE])) return [...PLACEMENTS];
     if (isEqual(codes, [LEGACY_COMMAND_CODE])) return ["command"];
-    return [...new Set(codes)].flatMap(code => PLACEMENTS.filter(p => PLACEMENT_CODES[p] === code));
+    return [...new Set(codes)].flatMap(code =>
+      PLACEMENTS.filter(name => PLACEMENT_CODES[name] === code)
+    );
   },
   encode: placements => placements.map(name => PLACEMENT_CODES[name])
 };

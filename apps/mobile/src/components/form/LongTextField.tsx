@@ -1,4 +1,5 @@
 import { estimateTokenCount } from "@inkfern/core/tokens";
+import { truncateText } from "@inkfern/formats";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../../styles/theme";
@@ -24,8 +25,7 @@ export function LongTextField(props: LongTextFieldProps): ReactElement {
   const { tw } = useTheme();
   const [isEditing, setIsEditing] = useState(false);
   const tokenLabel = t("tokens", { count: estimateTokenCount(value) });
-  const preview = value
-    .slice(0, PREVIEW_LENGTH)
+  const preview = truncateText(value, PREVIEW_LENGTH)
     .trim()
     .replace(/\s*\n\s*/g, "\n");
   return (

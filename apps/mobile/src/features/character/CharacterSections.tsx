@@ -1,4 +1,5 @@
 import { estimateTokenCount } from "@inkfern/core/tokens";
+import { truncateText } from "@inkfern/formats";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Drama from "lucide-react-native/icons/drama";
 import Feather from "lucide-react-native/icons/feather";
@@ -82,7 +83,7 @@ export function CharacterSections(props: CharacterSectionsProps): ReactElement {
         <SettingsItem
           icon={MessageSquareQuote}
           title={t("greetings.title")}
-          subtitle={toPlainText(firstMessage.slice(0, EXCERPT_LENGTH))}
+          subtitle={toPlainText(truncateText(firstMessage, EXCERPT_LENGTH))}
           subtitleLineCount={2}
           value={
             alternateGreetings.length > 0

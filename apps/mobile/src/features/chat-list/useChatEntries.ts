@@ -1,4 +1,5 @@
 import type { ChatListItem } from "@inkfern/core/storage";
+import { truncateText } from "@inkfern/formats";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useListItems } from "../../hooks";
@@ -39,7 +40,7 @@ export function useChatEntries(chats: readonly ChatListItem[]): ChatEntry[] {
       const character = charactersById.get(characterId);
       const characterName = character?.name ?? t("deletedCharacter");
       const activity = activitiesByChat.get(id);
-      const draft = draftsByChat.get(id)?.trim().slice(0, DRAFT_EXCERPT_LENGTH);
+      const draft = truncateText(draftsByChat.get(id)?.trim() ?? "", DRAFT_EXCERPT_LENGTH);
       const speakerPrefix = activity?.role === "user" ? "you" : undefined;
       return {
         chatId: id,

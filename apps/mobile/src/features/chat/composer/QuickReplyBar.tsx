@@ -1,5 +1,5 @@
 import { countGenerations, resolveQuickReply } from "@inkfern/core/quickReplies";
-import type { QuickReply, QuickReplySet } from "@inkfern/formats";
+import { truncateText, type QuickReply, type QuickReplySet } from "@inkfern/formats";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -30,7 +30,7 @@ export function QuickReplyBar(): ReactElement | null {
             .map(item => ({
               set,
               item,
-              label: (item.label.trim() || item.message).slice(0, MAX_LABEL_LENGTH),
+              label: truncateText(item.label.trim() || item.message, MAX_LABEL_LENGTH),
               generationCount: countGenerations(resolveQuickReply(item, set, ""))
             }))
         ),
