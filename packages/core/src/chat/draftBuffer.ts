@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import type { StoreApi } from "zustand/vanilla";
 import type { Library } from "../storage";
 import type { ChatSessionState } from "./chatTypes";
@@ -15,6 +16,8 @@ export class DraftBuffer {
   private savedText = "";
   private loading: Promise<void> | undefined;
   private readonly saveThrottle: Throttle;
+  /** `savedText` is valid only while no write is running. */
+  private readonly enqueueSave = pLimit(1);
 
   constructor(
     private readonly library: Library,
@@ -41,13 +44,15 @@ export class DraftBuffer {
     this.saveThrottle.schedule();
   }
 
-  async save(): Promise<void> {
+  save(): Promise<void> {
     this.saveThrottle.cancel();
-    await this.load();
-    const text = joinTexts(this.heldText, this.text);
-    if (text === this.savedText) return;
-    await this.library.drafts.save(this.chatId, text);
-    this.savedText = text;
+    return this.enqueueSave(async () => {
+      await this.load();
+      const text = joinTexts(this.heldText, this.text);
+      if (text === this.savedText) return;
+      await this.library.drafts.save(this.chatId, text);
+      this.savedText = text;
+    });
   }
 
   /** Takes `sentText` out of the composer. It stays in storage until `discardHeldText`. */
