@@ -1,5 +1,13 @@
 import { createCharacterDraft, type Character, type Draft, type Role } from "../entities";
-import { commaList, count, namedRole, text, textList, type Codec } from "../fields/codecs";
+import {
+  commaList,
+  count,
+  namedRole,
+  nonEmptyText,
+  text,
+  textList,
+  type Codec
+} from "../fields/codecs";
 import { createFieldTable, optional, required, type Location } from "../fields/fieldTable";
 
 interface CharacterValues extends Draft<Character> {
@@ -32,7 +40,11 @@ export function fromCharacterValues(values: CharacterValues): Draft<Character> {
 }
 
 export const CHARACTER_TABLE = createFieldTable(toCharacterValues(createCharacterDraft()), {
-  name: locateV1Field("name", "char_name"),
+  name: [
+    required("data.name", nonEmptyText),
+    required("name", nonEmptyText),
+    optional("char_name", text)
+  ],
   description: locateV1Field("description", "char_persona"),
   personality: locateV1Field("personality"),
   scenario: locateV1Field("scenario", "world_scenario"),

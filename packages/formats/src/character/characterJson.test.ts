@@ -88,3 +88,8 @@ test("merges linked lorebooks into one embedded book with unique ids", () => {
     { id: 1, keys: ["pier"], enabled: true, position: "before_char", extensions: { position: 0 } }
   ]);
 });
+
+test("takes the root name when the name under data is empty", () => {
+  const card = { spec: "chara_card_v2", name: "Odile", data: { name: "" } };
+  expect(importJson(card).character.name).toBe("Odile");
+});

@@ -68,6 +68,12 @@ const numericPosition = createEnumCodec([
   ["after_char", "afterCharacter"]
 ]);
 
+/** A root `position` that is a name defers to the more precise `extensions.position`. */
+const unnamedPosition: Codec<LoreEntry["position"]> = {
+  ...numericPosition,
+  decode: raw => (number.decode(raw) === undefined ? undefined : numericPosition.decode(raw))
+};
+
 const namedPosition: Codec<LoreEntry["position"]> = {
   decode: numericPosition.decode,
   encode: position => (position === "beforeCharacter" ? "before_char" : "after_char")
@@ -136,9 +142,16 @@ export const ENTRY_TABLES: Record<Dialect, FieldTable<EntryValues>> = {
     constant: optional("constant", boolean),
     selective: optional("selective", boolean),
     order: [optional("order", number), optional("insertion_order", number)],
-    position: optional("position", numericPosition),
+    position: [
+      optional("position", unnamedPosition),
+      optional("extensions.position", numericPosition),
+      optional("position", numericPosition)
+    ],
     enabled: [optional("disable", invertedBoolean), optional("enabled", boolean)],
-    ...locateAdvancedFields((key, codec) => [optional(key, codec)])
+    ...locateAdvancedFields((key, codec) => [
+      optional(key, codec),
+      optional(toExtensionPath(key), codec)
+    ])
   }),
   embedded: createFieldTable(EMBEDDED_DEFAULTS, {
     keys: required("keys", commaList),

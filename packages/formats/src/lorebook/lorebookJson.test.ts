@@ -73,3 +73,21 @@ test("reports list items that are not entries", () => {
   const item = importJson({ entries: ["pier", createEntry(0, "bell")] });
   expect(item.warnings).toEqual([{ code: "entriesSkipped", count: 1 }]);
 });
+
+describe("an entry with the keys of both dialects and its settings under extensions", () => {
+  const extensions = { position: 4, depth: 2, probability: 50 };
+  const entry = { key: ["a"], keys: ["a"], content: "Lore.", position: "after_char", extensions };
+  const card = {
+    spec: "chara_card_v2",
+    data: { name: "Odile", character_book: { entries: [entry] } }
+  };
+
+  test("applies those settings", () => {
+    const [imported] = importJson(card).lorebook.entries;
+    expect(imported).toMatchObject({ position: "atDepth", depth: 2, probability: 50 });
+  });
+
+  test("exports them unchanged in a card", () => {
+    expect(exportJson(importJson(card)).data.character_book.entries).toMatchObject([entry]);
+  });
+});
