@@ -13,9 +13,9 @@ jest.mock(
 );
 
 // Warnings that the libraries raise only under Jest: timers of the real navigator and store
-// updates end outside act(), and the sheet expects native views and web-only dependency lists.
+// updates end outside act(), and the sheet and the sortable list expect native views.
 const EXPECTED_WARNINGS =
-  /not wrapped in act|Dependencies should only be used on the web|scrollable node handle/;
+  /not wrapped in act|Dependencies should only be used on the web|scrollable node handle|animatedRef is not initialized/;
 for (const level of ["warn", "error"] as const) {
   const log = console[level];
   console[level] = (...values) => {

@@ -90,11 +90,11 @@ test("going back closes a sheet before it asks about unsaved changes", async () 
 
   await closeOverlay("First message");
   await screen.findByDisplayValue("Oru");
-  expect(screen.queryByText("Discard your changes?")).toBeNull();
+  expect(screen.queryByText("Discard your changes?")).not.toBeOnTheScreen();
 
   await leaveScreen();
   await pressControl("Discard");
-  await waitFor(() => expect(screen.queryByDisplayValue("Oru")).toBeNull());
+  await waitFor(() => expect(screen.queryByDisplayValue("Oru")).not.toBeOnTheScreen());
 });
 
 test("only the topmost of two overlays is accessible, and it closes first", async () => {
@@ -107,7 +107,7 @@ test("only the topmost of two overlays is accessible, and it closes first", asyn
   await pressControl("Done");
   await pressControl(/^Remove/);
   await screen.findByRole("heading", { name: /^Remove/ });
-  expect(screen.queryByRole("heading", { name: "First message" })).toBeNull();
+  expect(screen.queryByRole("heading", { name: "First message" })).not.toBeOnTheScreen();
 
   await closeOverlay(/^Remove/);
   expect(await screen.findByRole("heading", { name: "First message" })).toBeOnTheScreen();

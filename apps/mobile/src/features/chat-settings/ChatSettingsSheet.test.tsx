@@ -62,12 +62,12 @@ test("an invalid depth shows an error and is not saved", async () => {
   await enterText("Depth", "-1");
   expect(screen.getByText(/Enter a whole number/)).toBeOnTheScreen();
   await pressControl("Close");
-  await waitFor(() => expect(screen.queryByText("Depth", { hidden: true })).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Depth", { hidden: true })).not.toBeOnTheScreen());
   expect((await readChat()).authorsNote.depth).toBe(4);
 });
 
 test("only the overrides that the chat has are shown", async () => {
   await openSettings({ overrides: { scenario: "At sea.", exampleMessages: "", systemPrompt: "" } });
   expect(await screen.findByText("At sea.")).toBeOnTheScreen();
-  expect(screen.queryByText(/System prompt for this chat/)).toBeNull();
+  expect(screen.queryByText(/System prompt for this chat/)).not.toBeOnTheScreen();
 });

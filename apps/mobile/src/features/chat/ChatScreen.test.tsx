@@ -57,7 +57,7 @@ test("shows the reply, its collapsed reasoning and the new balance", async () =>
   await sendMessage("Hi.");
   expect(await screen.findByText("Well met.")).toBeOnTheScreen();
   expect(await screen.findByRole("button", { name: /\b9 gems/ })).toBeOnTheScreen();
-  expect(screen.queryByText("Be polite.")).toBeNull();
+  expect(screen.queryByText("Be polite.")).not.toBeOnTheScreen();
   await pressControl("Reasoning");
   expect(screen.getByText("Be polite.")).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ test("a long press opens the menu, and Undo restores a deleted message", async (
   await renderChat(["Hello.", "Hi."]);
   fireEvent(await screen.findByText("Hi."), "longPress");
   await pressControl("Delete");
-  await waitFor(() => expect(screen.queryByText("Hi.")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Hi.")).not.toBeOnTheScreen());
   await pressControl("Undo");
   expect(await screen.findByText("Hi.")).toBeOnTheScreen();
 });
@@ -111,7 +111,7 @@ test("Branch from here opens a new chat without the later messages", async () =>
   await pressControl(/^Branch from here/);
   await screen.findByText("Mira (branch)");
   expect(await screen.findByText("Hello.")).toBeOnTheScreen();
-  expect(screen.queryByText("Later.")).toBeNull();
+  expect(screen.queryByText("Later.")).not.toBeOnTheScreen();
 });
 
 test("a display script changes the shown text and not the stored text", async () => {
@@ -129,7 +129,9 @@ test("a remote image loads only after a tap", async () => {
   await screen.findByText("Show image from example.com");
   expect(getSize).not.toHaveBeenCalled();
   await pressControl("Show image from example.com");
-  await waitFor(() => expect(screen.queryByText("Show image from example.com")).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText("Show image from example.com")).not.toBeOnTheScreen()
+  );
   expect(getSize).toHaveBeenCalledTimes(1);
 });
 

@@ -58,7 +58,7 @@ test("Cancel while files are read returns to the Library", async () => {
     { name: "slow.json", size: 9, readBytes: () => new Promise(() => undefined) }
   ]);
   await pressControl("Cancel");
-  await waitFor(() => expect(screen.queryByText("Reading your files")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Reading your files")).not.toBeOnTheScreen());
   expect(screen.getByText("Import a card or create one")).toBeOnTheScreen();
 });
 

@@ -19,7 +19,7 @@ test("search matches tags", async () => {
   await renderApp({ seed: seedCharacters });
   await enterText("Search characters and tags", "forest");
   expect(screen.getByText("Thorn")).toBeOnTheScreen();
-  expect(screen.queryByText("Oru")).toBeNull();
+  expect(screen.queryByText("Oru")).not.toBeOnTheScreen();
 });
 
 test("a search without matches says so", async () => {

@@ -75,7 +75,7 @@ test("an edit clears the last test result", async () => {
   await pressControl("Test key");
   await screen.findByText("The key works");
   await enterText("Model name", "another");
-  expect(screen.queryByText("The key works")).toBeNull();
+  expect(screen.queryByText("The key works")).not.toBeOnTheScreen();
 });
 
 test.each(["Test key", "Browse models", "Save"])(

@@ -39,7 +39,7 @@ test("a Free user sees the lock instead of the switch", async () => {
   await pressControl(/Your library on every device/);
 
   expect(await screen.findByText("Sync your library with Pro")).toBeOnTheScreen();
-  expect(screen.queryByRole("switch")).toBeNull();
+  expect(screen.queryByRole("switch")).not.toBeOnTheScreen();
 });
 
 test("the switch in Settings uploads the library, and stays on after a restart", async () => {
