@@ -1,5 +1,5 @@
 import User from "lucide-react-native/icons/user";
-import { useEffect, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useLibrary } from "../session";
 import { getPortraitGradient } from "../styles/palette";
@@ -20,7 +20,7 @@ interface PortraitProps extends PortraitSource {
   resolution?: "thumbnail" | "original";
 }
 
-/** Undefined while the image loads; null when there is none or it cannot be decoded. */
+/** Undefined while the image loads; null when there is none. */
 function useImageUri(
   imageId: string | null | undefined,
   resolution: "thumbnail" | "original"
@@ -58,8 +58,12 @@ function getMonogram(name: string): string {
 export function Portrait(props: PortraitProps): ReactElement {
   const { name, avatarId, style, monogramSize, resolution = "thumbnail" } = props;
   const { tw } = useTheme();
-  const uri = useImageUri(avatarId, resolution);
+  const imageUri = useImageUri(avatarId, resolution);
+  const [undecodableUri, setUndecodableUri] = useState<string>();
+  const uri = imageUri && imageUri === undecodableUri ? null : imageUri;
   const monogram = getMonogram(name);
+  // A stable function, because the browser's Image reloads when a handler changes.
+  const handleError = useCallback(() => setUndecodableUri(imageUri ?? undefined), [imageUri]);
   const monogramStyle = { fontSize: monogramSize, lineHeight: monogramSize * 1.25, opacity: 0.92 };
   return (
     <View
@@ -84,7 +88,12 @@ export function Portrait(props: PortraitProps): ReactElement {
         </>
       )}
       {typeof uri === "string" && (
-        <Image source={{ uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          resizeMode="cover"
+          onError={handleError}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

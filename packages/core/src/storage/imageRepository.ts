@@ -4,7 +4,7 @@ import type { Database } from "./database";
 
 const THUMBNAIL_PREFIX = "thumbnail/";
 const THUMBNAIL_SIZE = 640;
-const CONCURRENT_RESIZE_COUNT = 3;
+const CONCURRENT_RESIZE_COUNT = 2;
 
 /** Avatars by content hash. A thumbnail is created when it is first shown. */
 export class ImageRepository {
@@ -34,14 +34,16 @@ export class ImageRepository {
     return this.thumbnailUris.get(imageId);
   }
 
-  /** Resolves to undefined when the image is missing; rejects when it cannot be decoded. */
+  /**
+   * Resolves to undefined when the image is missing. While no thumbnail exists, it resolves to the
+   * original at once and creates the thumbnail for later calls.
+   */
   async getThumbnailUri(imageId: string): Promise<string | undefined> {
-    const uri =
-      this.thumbnailUris.get(imageId) ??
-      (await this.findThumbnail(imageId)) ??
-      (await this.limitResizes(() => this.createThumbnail(imageId)));
-    if (uri) this.thumbnailUris.set(imageId, uri);
-    return uri;
+    const thumbnailUri = await this.findThumbnail(imageId);
+    if (thumbnailUri) return thumbnailUri;
+    // After a failure, the original keeps serving and the next call tries again.
+    this.limitResizes(() => this.createThumbnail(imageId)).catch(() => undefined);
+    return this.files.getUri(imageId);
   }
 
   async remove(imageId: string): Promise<void> {
@@ -55,16 +57,18 @@ export class ImageRepository {
   }
 
   private async findThumbnail(imageId: string): Promise<string | undefined> {
+    if (this.thumbnailUris.has(imageId)) return this.thumbnailUris.get(imageId);
     const thumbnailId = await this.database.read<string>(THUMBNAIL_PREFIX + imageId);
-    return thumbnailId && this.files.getUri(thumbnailId);
+    const uri = thumbnailId && (await this.files.getUri(thumbnailId));
+    if (uri) this.thumbnailUris.set(imageId, uri);
+    return uri;
   }
 
-  private async createThumbnail(imageId: string): Promise<string | undefined> {
+  private async createThumbnail(imageId: string): Promise<void> {
     const originalUri = await this.files.getUri(imageId);
-    if (!originalUri) return undefined;
+    if (!originalUri || (await this.findThumbnail(imageId))) return;
     const options = { maxSize: THUMBNAIL_SIZE, format: "jpeg" } as const;
     const thumbnailId = await this.files.add(await this.resizer.resize(originalUri, options));
     await this.database.write(() => [{ key: THUMBNAIL_PREFIX + imageId, value: thumbnailId }]);
-    return this.files.getUri(thumbnailId);
   }
 }
