@@ -17,6 +17,8 @@ const SERVER_SCREENS = [
   { name: "models", apiPath: "/models" }
 ];
 
+const SERVER_ERROR = { error: { code: "internal_error", message: "Injected server fault" } };
+
 /** From the next page load, IndexedDB range reads under `keyPrefix` never settle, or throw. */
 function injectReadFault(page: Page, keyPrefix: string, fault: "stall" | "throw") {
   return page.addInitScript(
@@ -63,7 +65,7 @@ for (const { name, apiPath } of SERVER_SCREENS) {
     const failure = new Promise(resolve => (failRequests = resolve));
     await page.route(
       url => url.origin === API_URL && url.pathname.startsWith(apiPath),
-      route => failure.then(() => route.fulfill({ status: 500 }))
+      route => failure.then(() => route.fulfill({ status: 500, json: SERVER_ERROR }))
     );
     await openApp({ path: `/${name}` });
     await page.getByRole("heading").first().waitFor();

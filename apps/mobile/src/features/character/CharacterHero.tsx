@@ -54,11 +54,12 @@ export function CharacterHero({ control }: CharacterFieldsProps): ReactElement {
           {...portraitProps}
           style={[
             tw`min-h-full w-full`,
-            avatarId !== null && { height: width / PORTRAIT_ASPECT_RATIO }
+            avatarId === null ? tw`justify-start pt-18` : { height: width / PORTRAIT_ASPECT_RATIO }
           ]}
         />
       </View>
-      <View style={tw`gap-2 px-4 pt-24`}>
+      {/* The margin keeps a long name below the monogram. */}
+      <View style={tw`mt-24 gap-2 px-4 pt-24`}>
         <Gradient
           stops={[0, 0.35, 0.8, 0.96, 1].map(opacity => ({ color: colors.canvas, opacity }))}
         />

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, EmptyState, LoadableView, Screen, SearchField } from "../../components";
-import { TabHeader, useSheetTarget } from "../../components";
+import { SkeletonRows, TabHeader, useSheetTarget } from "../../components";
 import { useLiveList } from "../../hooks";
 import { useLibrary } from "../../session";
 import { useTheme } from "../../styles/theme";
@@ -19,6 +19,7 @@ import { useChatEntries, type ChatEntry } from "./useChatEntries";
 
 export function ChatListScreen(): ReactElement {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const { chats, characters, chatActivity } = useLibrary();
   const chatList = useLiveList(chats.list);
   // Rows that appear before their names and times would change their text and order.
@@ -30,7 +31,15 @@ export function ChatListScreen(): ReactElement {
       <TabHeader title={t("tabs.chats")}>
         <GemChip />
       </TabHeader>
-      <LoadableView loadable={loadingDetail ?? chatList} onRetry={chats.list.load}>
+      <LoadableView
+        loadable={loadingDetail ?? chatList}
+        onRetry={chats.list.load}
+        skeleton={
+          <View style={tw`max-w-content`}>
+            <SkeletonRows />
+          </View>
+        }
+      >
         {items =>
           items.length > 0 ? <FilledChatList chats={items} onOpenMenu={menu.open} /> : <NoChats />
         }

@@ -3,17 +3,20 @@ import Gem from "lucide-react-native/icons/gem";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import {
   Banner,
   Button,
   LoadableView,
   Screen,
   ScreenHeader,
-  ScreenScrollView
+  ScreenScrollView,
+  Skeleton
 } from "../../components";
 import { useIsOnline } from "../../hooks";
 import type { ScreenProps } from "../../navigation/routes";
 import { useAccountScope } from "../../session";
+import { useTheme } from "../../styles/theme";
 import { BalanceCard } from "./BalanceCard";
 import { LedgerSection } from "./LedgerSection";
 import { StoreSection } from "./StoreSection";
@@ -44,6 +47,17 @@ function ShortfallBanner({ requiredGems, balance, onReturn }: ShortfallBannerPro
   );
 }
 
+function WalletSkeleton(): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <Skeleton style={tw`w-full max-w-content self-center gap-4 px-4 pt-1`}>
+      <View style={tw`h-44 rounded-card bg-surfaceRaised`} />
+      <View style={tw`h-24 rounded-group bg-surfaceRaised`} />
+      <View style={tw`h-32 rounded-group bg-surfaceRaised`} />
+    </Skeleton>
+  );
+}
+
 export function WalletScreen({ route, navigation }: ScreenProps<"Wallet">): ReactElement {
   const { t } = useTranslation("wallet");
   const { refresh } = getWalletResource(useAccountScope());
@@ -56,7 +70,7 @@ export function WalletScreen({ route, navigation }: ScreenProps<"Wallet">): Reac
   return (
     <Screen>
       <ScreenHeader title={t("title")} />
-      <LoadableView loadable={loadableWallet} onRetry={refresh}>
+      <LoadableView skeleton={<WalletSkeleton />} loadable={loadableWallet} onRetry={refresh}>
         {wallet => (
           <ScreenScrollView>
             {!isOnline && <Banner icon={WifiOff} tone="warning" message={t("offline")} />}
