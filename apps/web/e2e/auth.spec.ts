@@ -8,5 +8,5 @@ test("a session survives a reload", async ({ page, openApp }) => {
 
 test("sign-in continues to the URL that was opened", async ({ page, openApp }) => {
   await openApp({ path: "/chats" });
-  await expect(page.getByRole("heading", { name: "Chats" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Chats", exact: true })).toBeVisible();
 });
