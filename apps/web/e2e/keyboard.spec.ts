@@ -1,5 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
-import { getComposer, getMessageList } from "./support/chat";
+import { createChatOptions, getComposer, getMessageList } from "./support/chat";
 import { expect, test } from "./support/fixtures";
 import { readSignInCode } from "./support/server";
 
@@ -61,4 +61,12 @@ test("a new user reaches a reply by keyboard alone", async ({ page, email }) => 
   await page.keyboard.press("Escape");
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(menuButton).toBeFocused();
+});
+
+test("an editor opened from a menu keeps the focus in its input", async ({ page, openApp }) => {
+  await openApp(createChatOptions());
+  await pressControl(getButton(page, "More"));
+  await pressControl(page.getByRole("dialog").getByRole("button", { name: "Edit" }));
+  await expect(page.getByText("Branch from here")).toHaveCount(0);
+  await expect(page.getByRole("textbox", { name: "Edit message" })).toBeFocused();
 });

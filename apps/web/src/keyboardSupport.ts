@@ -10,6 +10,12 @@ function activateControlOnSpace(event: KeyboardEvent): void {
   if (!repeat) target.click();
 }
 
+/** A closing menu refocuses its opener, which would blur the input of the modal that it opened. */
+function keepFocusInModal({ target, relatedTarget }: FocusEvent): void {
+  if (!(target instanceof HTMLElement && relatedTarget instanceof HTMLElement)) return;
+  if (target.closest("#root") && relatedTarget.closest("[aria-modal]")) relatedTarget.focus();
+}
+
 /**
  * Returns the focus to the last focused element that still exists when a modal unmounts.
  * react-native-web loses it if the modal has an `autoFocus` input or was opened from a menu.
@@ -32,5 +38,6 @@ function restoreFocusAfterModals(): void {
 
 export function installKeyboardSupport(): void {
   document.addEventListener("keydown", activateControlOnSpace);
+  document.addEventListener("focus", keepFocusInModal, { capture: true });
   restoreFocusAfterModals();
 }

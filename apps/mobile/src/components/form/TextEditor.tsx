@@ -35,7 +35,8 @@ export function TextEditor(props: TextEditorProps): ReactElement {
     <FullScreenModal
       title={title}
       onClose={onClose}
-      onShow={() => inputRef.current?.focus()}
+      // In a browser, the focus trap of a closing menu stays active until the next render.
+      onShow={() => requestAnimationFrame(() => inputRef.current?.focus())}
       headerActions={
         <>
           {children}
