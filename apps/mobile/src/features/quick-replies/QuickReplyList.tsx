@@ -123,6 +123,8 @@ export function QuickReplyList({ control, scrollRef }: QuickReplyListProps): Rea
           itemsLayoutTransitionMode="reorder"
           overDrag="vertical"
           dragActivationDelay={0}
+          // Only the handle drags, so a finger that is already moving must not cancel it.
+          dragActivationFailOffset={Infinity}
           enableActiveItemSnap={false}
           activeItemScale={1.03}
           inactiveItemOpacity={0.7}
