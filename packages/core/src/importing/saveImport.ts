@@ -1,15 +1,8 @@
 import { MANIFEST_PATH } from "../exporting/manifest";
 import type { Library } from "../storage";
-import type {
-  AddedItem,
-  ArchiveRoot,
-  ImportCandidate,
-  ImportResult,
-  ItemKind,
-  JobOptions
-} from "./importTypes";
+import type { AddedItem, ArchiveRoot, ImportResult, ItemKind, JobOptions } from "./importTypes";
 import { ItemWriter, type SaveContext } from "./itemWriter";
-import { createNameSets, readLibraryNames, toNameKey } from "./libraryNames";
+import { createNameSets, readLibraryNames } from "./libraryNames";
 import { LinkIndex } from "./linkIndex";
 import { parseSource, type ParseOptions } from "./parseSource";
 import type { ImportPlan, PlannedItem } from "./planImport";
@@ -49,15 +42,6 @@ async function savePlannedItem(
     await job.writer.rollBack();
     throw error;
   }
-}
-
-/** Cards never link to each other, and only those of one name compete for a suffix or an image. */
-function areDistinctCards(first: ImportCandidate, second: ImportCandidate): boolean {
-  return (
-    first.details.kind === "character" &&
-    second.details.kind === "character" &&
-    toNameKey(first.names.join()) !== toNameKey(second.names.join())
-  );
 }
 
 /** Fills in the choices that the account has not made. No existing choice is replaced. */
@@ -107,13 +91,10 @@ export async function saveImport(
     results: added,
     failures,
     isCancelled
-  } = await visitFiles(files, options, {
-    async visitFile({ item }, finishStep) {
-      const addedItem = await savePlannedItem(context, item, finishStep);
-      for (const { id } of addedItem.entities) context.links.addImportedId(id);
-      return addedItem;
-    },
-    canOverlap: (first, second) => areDistinctCards(first.item.candidate, second.item.candidate)
+  } = await visitFiles(files, options, async ({ item }, finishStep) => {
+    const addedItem = await savePlannedItem(context, item, finishStep);
+    for (const { id } of addedItem.entities) context.links.addImportedId(id);
+    return addedItem;
   });
   const skippedCount = items.length - added.length - failures.length;
 

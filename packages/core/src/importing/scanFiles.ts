@@ -90,8 +90,11 @@ export async function scanFiles(
   for (const file of pickedFiles) listings.push(await listFiles(file));
 
   const files = listings.flatMap(listing => listing.files);
-  const visitor = { visitFile: readCandidate, canOverlap: () => true };
-  const { results: candidates, failures, isCancelled } = await visitFiles(files, options, visitor);
+  const {
+    results: candidates,
+    failures,
+    isCancelled
+  } = await visitFiles(files, options, readCandidate);
   if (isCancelled) throw new CancelledError();
   return {
     candidates,
