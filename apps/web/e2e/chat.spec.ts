@@ -4,12 +4,11 @@ import type { Page } from "@playwright/test";
 import { createChatOptions, getComposer, getMessageList, sendMessage } from "./support/chat";
 import { expect, submitSignIn, test } from "./support/fixtures";
 import { fetchAsUser, findModelRequests, setAccountState } from "./support/server";
+import { getButton } from "./support/locators";
 
 const COMPLETION_URL = "**/chat/complete";
 const ENDLESS_REPLY = "[stand-in: chunks=5000 rate=20]";
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 const readBalance = async (email: string) => (await fetchAsUser(email, "/wallet")).dailyGems;
 const waitForIdleChat = (page: Page) => getButton(page, "Regenerate · 1 gem").waitFor();
 

@@ -7,6 +7,7 @@ import { createChatOptions, getMessageList } from "./support/chat";
 import { chooseFiles, readDownload } from "./support/files";
 import { expect, openSignedInApp, test } from "./support/fixtures";
 import { loadSampleCharacters } from "./support/sampleCharacters";
+import { getButton } from "./support/locators";
 
 const FIXTURE_URL = new URL(
   "../../../packages/formats/test/fixtures/samples/edge/",
@@ -14,8 +15,6 @@ const FIXTURE_URL = new URL(
 );
 
 const getFixturePath = (path: string) => fileURLToPath(new URL(path, FIXTURE_URL));
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 
 async function confirmImport(page: Page) {
   await getButton(page, /^Import \d+ items?$/).click();

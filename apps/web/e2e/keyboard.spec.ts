@@ -1,12 +1,10 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Locator } from "@playwright/test";
 import { createChatOptions, getComposer, getMessageList } from "./support/chat";
 import { expect, test } from "./support/fixtures";
 import { readSignInCode } from "./support/server";
+import { getButton } from "./support/locators";
 
 const MAX_TAB_COUNT = 40;
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 
 /** Presses Tab until `control` has the focus, and expects a focus ring on it. */
 async function tabTo(control: Locator) {

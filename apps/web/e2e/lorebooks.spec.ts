@@ -1,7 +1,8 @@
 import { createLorebookDraft, createLoreEntry, parseLibraryFile } from "@inkfern/formats";
-import { exportEntity, getButton, getInput, saveEditor } from "./support/editors";
+import { exportEntity, saveEditor } from "./support/editors";
 import { expect, test } from "./support/fixtures";
 import { seedLorebooks } from "./support/seedEditors";
+import { getButton, getInput } from "./support/locators";
 
 test("a new lorebook takes an entry with keys", async ({ page, openApp }) => {
   await openApp({ path: "/lorebooks" });

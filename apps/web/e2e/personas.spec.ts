@@ -1,7 +1,8 @@
 import { createPersonaDraft } from "@inkfern/formats";
-import { chooseMenuAction, getButton, getInput, saveEditor } from "./support/editors";
+import { chooseMenuAction, saveEditor } from "./support/editors";
 import { expect, test } from "./support/fixtures";
 import { seedPersonas } from "./support/seedEditors";
+import { getButton, getInput } from "./support/locators";
 
 test("the first persona becomes the default", async ({ page, openApp }) => {
   await openApp({ path: "/personas" });

@@ -1,6 +1,7 @@
-import { chooseMenuAction, exportEntity, getButton, getInput, saveEditor } from "./support/editors";
+import { chooseMenuAction, exportEntity, saveEditor } from "./support/editors";
 import { expect, test } from "./support/fixtures";
 import { seedPreset } from "./support/seedEditors";
+import { getButton, getInput } from "./support/locators";
 
 test("sampler and block edits reach the export", async ({ page, openApp }) => {
   await openApp({ seed: seedPreset, path: "/presets" });

@@ -1,7 +1,8 @@
-import { chooseMenuAction, getButton, getInput, readRowNames, saveEditor } from "./support/editors";
+import { chooseMenuAction, readRowNames, saveEditor } from "./support/editors";
 import { chooseFiles } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { seedQuickReplies } from "./support/seedEditors";
+import { getButton, getInput } from "./support/locators";
 
 const openSet = openApp =>
   openApp({ seed: seedQuickReplies, path: ({ id }) => `/quick-reply-set/${id}` });

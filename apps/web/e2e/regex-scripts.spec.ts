@@ -1,7 +1,8 @@
 import { createRegexScriptDraft } from "@inkfern/formats";
-import { chooseMenuAction, getButton, getInput, readRowNames } from "./support/editors";
+import { chooseMenuAction, readRowNames } from "./support/editors";
 import { expect, test } from "./support/fixtures";
 import { seedPreset, seedRegexScripts } from "./support/seedEditors";
+import { getButton, getInput } from "./support/locators";
 
 test("the tester shows matches, the result and pattern errors", async ({ page, openApp }) => {
   await openApp({ path: "/regex-script" });

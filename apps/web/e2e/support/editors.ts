@@ -1,13 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { readDownload } from "./files";
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function getInput(page: Page, name: string) {
-  return page.getByRole("textbox", { name, exact: true });
-}
+import { getButton } from "./locators";
 
 export async function saveEditor(page: Page) {
   await getButton(page, "Save").click();
