@@ -5,11 +5,13 @@ from contextlib import contextmanager
 
 import pytest
 from flask import Flask, Response, request
+from gevent.server import StreamServer
 
 from dev.settings import DevSettings
 from inkfern.completion.schemas import ModelId
-from inkfern.completion.upstream import UpstreamClient, UpstreamError
+from inkfern.completion.upstream import UpstreamClient
 from inkfern.completion.upstream_request import Prompt, build_request_body
+from inkfern.completion.upstream_stream import UpstreamError, merge_items
 from tests.support.servers import serve_application
 
 PROMPT = Prompt(ModelId.STANDARD, messages=[], max_tokens=100, temperature=2, top_p=1)
@@ -32,7 +34,7 @@ def connect_to_provider(complete_chat):
 
 
 def read_events(client):
-    return [event.model_dump() for event in client.stream_events(PROMPT)]
+    return [event.model_dump() for event in merge_items(client.stream_items(PROMPT))]
 
 
 def parse_bytewise(stream_text):
@@ -114,10 +116,35 @@ def test_connection_is_reused_while_other_streams_are_open():
         return iter([TEXT_CHUNK, DONE])
 
     with connect_to_provider(complete_chat) as client:
-        open_streams = [client.stream_events(PROMPT) for _ in range(10)]
+        open_streams = [client.stream_items(PROMPT) for _ in range(10)]
         for stream in open_streams:
             next(stream)
         read_events(client)
         read_events(client)
 
     assert client_ports[-1] == client_ports[-2]
+
+
+def test_consecutive_tokens_of_one_kind_merge_into_one_event():
+    reasoning_chunk = 'data: {"choices": [{"delta": {"reasoning": "Hm. "}}]}\n\n'
+    stream_text = reasoning_chunk * 2 + format_chunk("Good ") + format_chunk("day.") + DONE
+
+    assert parse_bytewise(stream_text) == [
+        {"type": "reasoning", "text": "Hm. Hm. "},
+        {"type": "text", "text": "Good day."},
+        DONE_EVENT,
+    ]
+
+
+def test_request_is_repeated_when_the_connection_closes_before_the_response():
+    responses = ["", f"HTTP/1.1 200 OK\r\nConnection: close\r\n\r\n{TEXT_CHUNK}{DONE}"]
+
+    def answer_request(connection, _address):
+        connection.recv(65536)
+        connection.sendall(responses.pop(0).encode())
+
+    with StreamServer(("127.0.0.1", 0), answer_request) as server:
+        base_url = f"http://127.0.0.1:{server.server_port}"
+        client = UpstreamClient(DevSettings(_env_file=None, upstream_base_url=base_url))
+
+        assert read_events(client) == [TEXT_EVENT, DONE_EVENT]

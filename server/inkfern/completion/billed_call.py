@@ -12,8 +12,13 @@ from gevent.event import Event
 from gevent.socket import wait_read
 
 from inkfern.completion.schemas import DoneEvent, FinishReason, TextEvent
-from inkfern.completion.upstream import UpstreamError, UpstreamEvent
 from inkfern.completion.upstream_request import Prompt
+from inkfern.completion.upstream_stream import (
+    StreamItem,
+    UpstreamError,
+    UpstreamEvent,
+    merge_items,
+)
 from inkfern.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
 from inkfern.services import Services
 from inkfern.wallet.charges import Charge, debit_request, refund_request, settle_request
@@ -23,7 +28,7 @@ logger = logging.getLogger(__name__)
 
 # Shared by all streams of a worker. System calls per batch dominate the cost of relaying, so this
 # bound leaves CPU time for new requests. The first text of a reply is never delayed.
-BATCHES_PER_SECOND = 1000
+BATCHES_PER_SECOND = 500
 MAX_BATCH_INTERVAL_SECONDS = 0.5
 # Longer than a restart of PostgreSQL.
 SETTLEMENT_TIMEOUT_SECONDS = 15
@@ -66,7 +71,7 @@ class BilledCall:
     ) -> None:
         self._services = services
         self._charge = charge
-        self._unread_events: list[UpstreamEvent] = []
+        self._unread_items: list[StreamItem] = []
         self._error: ApiError | None = None
         self._has_update = Event()
         self._topic = get_cancellation_topic(charge.user_id, charge.request_id)
@@ -147,7 +152,7 @@ class BilledCall:
         if self._error is None:
             self._has_update.wait(timeout_seconds)
             self._has_update.clear()
-        batch, self._unread_events = self._unread_events, []
+        batch, self._unread_items = merge_items(self._unread_items), []
         if self._error and not batch:
             raise self._error
         return batch
@@ -161,7 +166,7 @@ class BilledCall:
 
     def _cancel(self) -> None:
         self._is_cancelled = True
-        self._unread_events.clear()
+        self._unread_items.clear()
         self._fail(create_cancelled_error())
 
     def _get_batch_interval(self) -> float:
@@ -171,12 +176,12 @@ class BilledCall:
 
     def _read_upstream(self, prompt: Prompt) -> None:
         try:
-            for event in self._services.upstream.stream_events(prompt):
-                if self.status is RequestStatus.SETTLED and not self._unread_events:
+            for item in self._services.upstream.stream_items(prompt):
+                if self.status is RequestStatus.SETTLED and not self._unread_items:
                     gevent.sleep(self._get_batch_interval())
                 if self._is_cancelled:
                     return
-                self._unread_events.append(event)
+                self._unread_items.append(item)
                 self._has_update.set()
         except UpstreamError as error:
             self._fail(create_upstream_error(str(error)))

@@ -5,8 +5,8 @@ from collections.abc import Iterator, Sequence
 from inkfern.completion.billed_call import BilledCall, create_upstream_error
 from inkfern.completion.catalog import MODELS, check_token_limit
 from inkfern.completion.schemas import CompletionRequest, ErrorEvent, TextEvent
-from inkfern.completion.upstream import UpstreamEvent
 from inkfern.completion.upstream_request import Prompt
+from inkfern.completion.upstream_stream import UpstreamEvent
 from inkfern.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
 from inkfern.wallet.models import RequestStatus
 
