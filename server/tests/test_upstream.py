@@ -144,6 +144,7 @@ def test_request_is_repeated_when_the_connection_closes_before_the_response():
         connection.sendall(responses.pop(0).encode())
 
     with StreamServer(("127.0.0.1", 0), answer_request) as server:
+        server.start()
         base_url = f"http://127.0.0.1:{server.server_port}"
         client = UpstreamClient(DevSettings(_env_file=None, upstream_base_url=base_url))
 
