@@ -3,4 +3,5 @@ export * from "./useAsyncValue";
 export * from "./useAutosave";
 export * from "./useDevice";
 export * from "./useLibraryData";
+export * from "./usePulseAnimation";
 export * from "./useUnsavedChangesGuard";

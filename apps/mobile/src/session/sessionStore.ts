@@ -70,6 +70,9 @@ export function createSessionStore(services: AppServices): SessionStore {
       storage = await openAccountStorage(services, account);
       const { namespace, store, files } = storage;
       const library = await openLibrary({ store, files, imageResizer: services.imageResizer });
+      // The Library then renders once, in its final order. Each list keeps its own failure.
+      const lists = [library.characters.list, library.chats.list, library.chatActivity];
+      await Promise.all(lists.map(list => list.load()));
       scopeController = new AbortController();
       const { signal } = scopeController;
       signal.addEventListener("abort", () => library.database.close());

@@ -14,6 +14,10 @@ async function computeFileId(bytes: BufferSource): Promise<string> {
   return Array.from(digest, byte => byte.toString(16).padStart(2, "0")).join("");
 }
 
+function ignoreExistingKey(error: unknown): void {
+  if (!(error instanceof DOMException && error.name === "ConstraintError")) throw error;
+}
+
 export function createBlobFileStore(namespace: string): FileStore {
   const getDatabase = createDatabaseConnector<FileSchema>(`inkfern/${namespace}/files`, database =>
     database.createObjectStore("files")
@@ -33,12 +37,12 @@ export function createBlobFileStore(namespace: string): FileStore {
   return {
     async add(bytes) {
       const content = bytes as Uint8Array<ArrayBuffer>;
-      const fileId = await computeFileId(content);
-      const database = await getDatabase();
-      // Replacing a stored blob would invalidate its object URLs in Safari.
-      if ((await database.count("files", fileId)) === 0) {
-        await database.put("files", new Blob([content], { type: BLOB_TYPE }), fileId);
-      }
+      const [fileId, blob] = await Promise.all([
+        computeFileId(content),
+        new Blob([content], { type: BLOB_TYPE })
+      ]);
+      // `put` would replace a stored blob, which invalidates its object URLs in Safari.
+      await (await getDatabase()).add("files", blob, fileId).catch(ignoreExistingKey);
       return fileId;
     },
 

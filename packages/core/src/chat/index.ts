@@ -7,6 +7,7 @@ export type { BaseChatSetup } from "./chatSetup";
 export type { ChatNotice, ChatProblem } from "./chatTypes";
 export { deleteMessage, editMessage, selectSwipe } from "./messageActions";
 export { MessageWindow, type MessageRange } from "./messageWindow";
+export { preloadChatData } from "./preloadChatData";
 export { previewPrompt } from "./previewPrompt";
 export { isReplyInProgress } from "./replyRecorder";
 export { startChat } from "./startChat";

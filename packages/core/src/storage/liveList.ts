@@ -1,3 +1,4 @@
+import { shallow } from "zustand/vanilla/shallow";
 import type { Change, Database } from "./database";
 
 export type Loadable<T> =
@@ -16,8 +17,8 @@ export class LiveList<T> {
     private readonly prefix: string
   ) {
     database.subscribe<T>(prefix, changes => {
-      if (this.snapshot.status === "ready") this.applyChanges(changes);
-      else this.changesDuringLoad?.push(...changes);
+      if (this.snapshot.status !== "ready") this.changesDuringLoad?.push(...changes);
+      else if (changes.some(change => this.changesValue(change))) this.applyChanges(changes);
     });
   }
 
@@ -52,6 +53,11 @@ export class LiveList<T> {
     } finally {
       this.changesDuringLoad = undefined;
     }
+  }
+
+  /** Each save of a streaming reply rewrites its chat's activity, mostly with the same fields. */
+  private changesValue({ key, value }: Change<T>): boolean {
+    return !shallow(this.valuesByKey.get(key) ?? null, value);
   }
 
   private applyChanges(changes: Change<T>[]): void {

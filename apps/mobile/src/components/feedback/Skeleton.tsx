@@ -1,12 +1,8 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
+import { usePulseAnimation } from "../../hooks/usePulseAnimation";
 import { useTheme } from "../../styles/theme";
 
 interface SkeletonProps {
@@ -17,13 +13,7 @@ interface SkeletonProps {
 
 export function Skeleton({ style, children }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0.6);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: 900 }), -1, true));
-  }, [opacity]);
-
+  const pulseStyle = usePulseAnimation({ minOpacity: 0.6, durationMs: 900 });
   return (
     <Animated.View
       accessible

@@ -1,5 +1,5 @@
 import type { Wallet } from "@inkfern/core/api";
-import { ChatEngine } from "@inkfern/core/chat";
+import { ChatEngine, preloadChatData } from "@inkfern/core/chat";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { defineAccountSingleton, useAccountScope } from "../../session";
@@ -7,6 +7,9 @@ import { getChatMemory } from "../memory";
 import { resolveCompletionModel } from "../models";
 import { loadRegexGuard } from "../regex";
 import { getBalance, getWalletResource } from "../wallet";
+
+/** Long enough for the first screen to finish rendering. */
+const PRELOAD_DELAY_MS = 1000;
 
 export const getChatEngine = defineAccountSingleton(scope => {
   const walletResource = getWalletResource(scope);
@@ -25,9 +28,18 @@ export const getChatEngine = defineAccountSingleton(scope => {
   });
 });
 
-/** Stores drafts and partial replies when the app leaves the foreground. */
+/** Prepares the first chat, and stores drafts and partial replies when the app leaves the foreground. */
 export function useChatEffects(): void {
-  const engine = getChatEngine(useAccountScope());
+  const scope = useAccountScope();
+  const engine = getChatEngine(scope);
+
+  useEffect(() => {
+    // Opening a chat repeats the same reads and reports their failure.
+    const preload = (): void => void preloadChatData(scope.library, scope.signal).catch(() => null);
+    const timer = setTimeout(preload, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [scope]);
+
   useEffect(() => {
     const subscription = AppState.addEventListener("change", state => {
       if (state !== "active") engine.savePendingChanges();

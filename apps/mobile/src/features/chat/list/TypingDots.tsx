@@ -1,25 +1,14 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
+import { usePulseAnimation } from "../../../hooks";
 import { useTheme } from "../../../styles/theme";
 
 const DOT_DELAYS_MS = [0, 160, 320];
 
 function Dot({ delayMs }: { delayMs: number }): ReactElement {
   const { tw } = useTheme();
-  const opacity = useSharedValue(0.3);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(1, { duration: 480 }), -1, true)));
-  }, [opacity, delayMs]);
-
+  const pulseStyle = usePulseAnimation({ minOpacity: 0.3, durationMs: 480, delayMs });
   return <Animated.View style={[tw`h-2 w-2 rounded-full bg-textMuted`, pulseStyle]} />;
 }
 
