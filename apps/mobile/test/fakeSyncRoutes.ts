@@ -1,6 +1,6 @@
 import { BackendError, type ApiSchemas } from "@inkfern/core/api";
 import type { MemorySyncServer } from "@inkfern/core/test/memorySyncServer";
-import { fromByteArray, toByteArray } from "base64-js";
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import type { FakeBackend, RouteContext } from "./FakeBackend";
 import { FakeApiError } from "./FakeUser";
 
@@ -28,9 +28,9 @@ export function addSyncRoutes(backend: FakeBackend): void {
     server.pushRecords(body)
   );
   addRoute<ApiSchemas["AvatarUpload"]>("POST /sync/avatar", "pro", (server, { body }) =>
-    server.uploadAvatar({ ...body, bytes: toByteArray(body.content) })
+    server.uploadAvatar({ ...body, bytes: fromBase64(body.content) })
   );
   addRoute("GET /sync/avatar", "pro", async (server, { query }) => ({
-    content: fromByteArray(await server.downloadAvatar(query.id ?? ""))
+    content: toBase64(await server.downloadAvatar(query.id ?? ""))
   }));
 }

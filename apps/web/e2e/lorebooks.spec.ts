@@ -1,4 +1,9 @@
-import { createLorebookDraft, createLoreEntry, parseLibraryFile } from "@inkfern/formats";
+import {
+  completeSteps,
+  createLorebookDraft,
+  createLoreEntry,
+  parseLibraryFile
+} from "@inkfern/formats";
 import { exportEntity, saveEditor } from "./support/editors";
 import { expect, test } from "./support/fixtures";
 import { seedLorebooks } from "./support/seedEditors";
@@ -31,10 +36,12 @@ test("an edit keeps unknown fields and an imported value that the form would ref
     order: 2.5,
     vendor: { rank: 1 }
   };
-  const { item } = parseLibraryFile({
-    name: "Harrow.json",
-    bytes: Buffer.from(JSON.stringify({ entries: { 7: source } }))
-  });
+  const { item } = completeSteps(
+    parseLibraryFile({
+      name: "Harrow.json",
+      bytes: Buffer.from(JSON.stringify({ entries: { 7: source } }))
+    })
+  );
   await openApp({
     seed: library => library.lorebooks.create(item.lorebook),
     path: ({ id }) => `/lorebook/${id}/entry/7`

@@ -1,4 +1,4 @@
-import { createCharacterDraft, exportCharacterPng } from "@inkfern/formats";
+import { completeSteps, createCharacterDraft, exportCharacterPng } from "@inkfern/formats";
 import type { Character, Draft } from "@inkfern/formats";
 
 export interface FixtureFile {
@@ -16,7 +16,9 @@ export function createPngCard(
   avatarPng: Uint8Array | null = null
 ): FixtureFile {
   const character = createCharacterDraft({ name, firstMessage: `I am ${name}.`, ...fields });
-  const bytes = exportCharacterPng({ character, lorebooks: [], scripts: [] }, avatarPng);
+  const bytes = completeSteps(
+    exportCharacterPng({ character, lorebooks: [], scripts: [] }, avatarPng)
+  );
   return { name: `${name}.png`, bytes };
 }
 

@@ -12,6 +12,7 @@ export {
 } from "./library/names";
 export { parseLibraryFile } from "./library/parseLibraryFile";
 export { FormatError, type ImportError, type ImportWarning } from "./library/problems";
+export { completeSteps, mapInSteps, type Steps } from "./library/steps";
 export { truncateText } from "./library/truncateText";
 
 export { exportCharacterJson, type CharacterExport } from "./character/characterJson";

@@ -3,7 +3,7 @@ import path from "node:path";
 import { inflateSync } from "node:zlib";
 import { decode } from "png-chunk-text";
 import extractChunks from "png-chunks-extract";
-import { exportCharacterPng, isPng, parseLibraryFile } from ".";
+import { completeSteps, exportCharacterPng, isPng, parseLibraryFile } from ".";
 import {
   createTextFile,
   exportJson,
@@ -162,7 +162,10 @@ test("the directory has samples", () => {
 
 describe.each(samples.filter(({ kind }) => kind === "error"))("$title", ({ file, expected }) => {
   test("is rejected with its cause", () => {
-    expect(parseLibraryFile(file)).toEqual({ ok: false, error: { cause: expected.cause } });
+    expect(completeSteps(parseLibraryFile(file))).toEqual({
+      ok: false,
+      error: { cause: expected.cause }
+    });
   });
 });
 
@@ -200,7 +203,7 @@ describe.each(samples.filter(({ kind }) => kind !== "error"))("$title", sample =
   test("exports a PNG with the same image and the same card", () => {
     const item = parseOrThrow(file);
     const avatar = item.hasAvatar ? file.bytes : null;
-    const bytes = exportCharacterPng(toCharacterExport(item), avatar);
+    const bytes = completeSteps(exportCharacterPng(toCharacterExport(item), avatar));
     const getImageData = png =>
       Buffer.concat(extractChunks(png).flatMap(({ name, data }) => (name === "IDAT" ? data : [])));
     expect(getImageData(bytes).equals(getImageData(avatar ?? bytes))).toBe(true);

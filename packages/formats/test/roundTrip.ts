@@ -1,7 +1,8 @@
 import { strToU8 } from "fflate";
 import {
-  exportCharacterJson,
+  completeSteps,
   createChatWriter,
+  exportCharacterJson,
   exportLorebook,
   exportPersonaBackup,
   exportPreset,
@@ -20,7 +21,7 @@ export function exportChat(content, messages) {
 }
 
 export function parseOrThrow(file) {
-  const result = parseLibraryFile(file);
+  const result = completeSteps(parseLibraryFile(file));
   if (!result.ok) throw new Error(`${file.name} was rejected: ${JSON.stringify(result.error)}`);
   // Storage serializes entities as JSON.
   return JSON.parse(JSON.stringify(result.item));
@@ -43,8 +44,8 @@ export function toCharacterExport({ character, lorebook, scripts }) {
 }
 
 const EXPORTERS = {
-  character: item => exportCharacterJson(toCharacterExport(item)),
-  lorebook: item => exportLorebook(item.lorebook),
+  character: item => completeSteps(exportCharacterJson(toCharacterExport(item))),
+  lorebook: item => completeSteps(exportLorebook(item.lorebook)),
   persona: item => exportPersonaBackup(item.personas, item.defaultIndex).text,
   preset: item => exportPreset(item.preset, item.scripts),
   regex: item => exportRegexScripts(item.scripts),

@@ -1,6 +1,6 @@
 import type { Library } from "@inkfern/core/storage";
 import { createCharacterDraft, type Character } from "@inkfern/formats";
-import { toByteArray } from "base64-js";
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import portraits from "./portraits.json";
 
 type Sample = Pick<Character, "name" | "tags" | "description" | "personality" | "firstMessage">;
@@ -56,7 +56,7 @@ const SAMPLES: Record<keyof typeof portraits, Sample> = {
 export async function loadSampleCharacters(library: Library): Promise<Character[]> {
   const characters: Character[] = [];
   for (const [portraitName, sample] of Object.entries(SAMPLES)) {
-    const portrait = toByteArray(portraits[portraitName as keyof typeof portraits]);
+    const portrait = fromBase64(portraits[portraitName as keyof typeof portraits]);
     const avatarId = await library.images.add(portrait);
     const draft = createCharacterDraft({ ...sample, avatarId });
     const createdAt = Date.now() + characters.length;

@@ -8,7 +8,7 @@ import {
   types,
   type DocumentPickerResponse
 } from "@react-native-documents/picker";
-import { toByteArray } from "base64-js";
+import { fromBase64 } from "@exodus/bytes/base64.js";
 import { Platform } from "react-native";
 import { fromFileUri, getParentPath, readFileBytes, removePath } from "./fileSystem";
 import type { TemporaryStorage } from "./temporaryStorage";
@@ -65,7 +65,7 @@ async function toPickedFile(
       // A length of 0 reads the whole file on iOS, and a read at the end throws on Android.
       const byteCount = Math.min(length, (size ?? Infinity) - offset);
       if (byteCount <= 0) return new Uint8Array();
-      return toByteArray(await read(await getPath(), byteCount, offset, "base64"));
+      return fromBase64(await read(await getPath(), byteCount, offset, "base64"));
     }
   };
 }

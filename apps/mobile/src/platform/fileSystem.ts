@@ -1,6 +1,6 @@
 import { appendFile, exists, mkdir, readFile, unlink } from "@dr.pogodin/react-native-fs";
 import { iterateContentBytes, type FileContent } from "@inkfern/core/platform";
-import { fromByteArray, toByteArray } from "base64-js";
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 
 export function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf("/"));
@@ -15,14 +15,14 @@ export function fromFileUri(uri: string): string {
 }
 
 export async function readFileBytes(path: string): Promise<Uint8Array> {
-  return toByteArray(await readFile(path, "base64"));
+  return fromBase64(await readFile(path, "base64"));
 }
 
 /** Creates the parent directories too. `path` must not exist. */
 export async function createFile(path: string, content: FileContent): Promise<void> {
   await mkdir(getParentPath(path));
   for await (const chunk of iterateContentBytes(content)) {
-    await appendFile(path, fromByteArray(chunk), "base64");
+    await appendFile(path, toBase64(chunk), "base64");
   }
 }
 

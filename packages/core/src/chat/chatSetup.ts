@@ -1,8 +1,9 @@
 import { createPresetDraft } from "@inkfern/formats";
-import type { Character, Chat, ModelRef, Persona, RegexScript } from "@inkfern/formats";
-import type { LorebooksBySource } from "../lore";
+import type { Character, Chat, Lorebook, ModelRef, Persona, RegexScript } from "@inkfern/formats";
+import { prepareLorebook, type LorebooksBySource } from "../lore";
 import type { VariableState } from "../macros";
 import type { ChatContext } from "../prompt";
+import { createYieldPoint, runSteps } from "../scheduling";
 import type { Library } from "../storage";
 
 const BUILT_IN_PRESET = createPresetDraft();
@@ -59,6 +60,19 @@ export async function resolveBaseSetup(
   };
 }
 
+/** Reads and indexes one lorebook at a time, with yield points. Skips deleted ones. */
+async function loadLorebooks(library: Library, ids: readonly string[]): Promise<Lorebook[]> {
+  const yieldToUi = createYieldPoint();
+  const lorebooks: Lorebook[] = [];
+  for (const id of ids) {
+    const lorebook = await library.lorebooks.get(id);
+    if (!lorebook) continue;
+    await runSteps(prepareLorebook(lorebook), yieldToUi);
+    lorebooks.push(lorebook);
+  }
+  return lorebooks;
+}
+
 /** Undefined when the chat or its character is deleted. */
 export async function resolveChatSetup(
   library: Library,
@@ -71,10 +85,8 @@ export async function resolveChatSetup(
     .filter(({ isGlobal }) => isGlobal)
     .sort((a, b) => a.createdAt - b.createdAt)
     .map(({ id }) => id);
-  const [chat, character, global] = await Promise.all([
-    library.lorebooks.getMany(setup.chat.lorebookIds),
-    library.lorebooks.getMany(setup.character.lorebookIds),
-    library.lorebooks.getMany(globalIds)
-  ]);
+  const chat = await loadLorebooks(library, setup.chat.lorebookIds);
+  const character = await loadLorebooks(library, setup.character.lorebookIds);
+  const global = await loadLorebooks(library, globalIds);
   return { ...setup, lorebooks: { chat, character, global } };
 }

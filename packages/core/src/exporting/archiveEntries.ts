@@ -9,6 +9,7 @@ import {
   type RegexScript
 } from "@inkfern/formats";
 import type { OutgoingFile } from "../platform";
+import { createYieldPoint, runSteps } from "../scheduling";
 import { listScopedScripts } from "../storage";
 import type { ArchivePaths } from "./archivePaths";
 import { createCardPng, type ExportContext } from "./characterExport";
@@ -38,10 +39,11 @@ function pickScriptFields(scripts: RegexScript[]): ScriptFields[] {
   return scripts.map(script => FIELD_SCHEMAS.script.parse(script));
 }
 
-export const buildLorebook: ItemBuilder = async ({ library, paths }, id) => {
+export const buildLorebook: ItemBuilder = async ({ library, paths, signal }, id) => {
+  const yieldToUi = createYieldPoint(signal);
   const lorebook = await readEntity(library.lorebooks, id);
   const fields = FIELD_SCHEMAS.lorebook.parse(lorebook);
-  const content = exportLorebook(lorebook);
+  const content = await runSteps(exportLorebook(lorebook), yieldToUi);
   const path = paths.assignPath(id, ARCHIVE_LAYOUT.lorebooks, lorebook.name, "json");
   return createItem({ kind: "lorebook", path, fields }, content);
 };

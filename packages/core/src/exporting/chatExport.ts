@@ -11,7 +11,7 @@ import { getMessageKey, type Library } from "../storage";
 import type { ExportContext } from "./characterExport";
 import { ignoreUnreadableRecord } from "./readEntity";
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 const FALLBACK_NAMES = { characterName: "Character", userName: "User" };
 
 /** Everything that a chat file holds except the messages. */

@@ -1,4 +1,9 @@
-import { createCharacterDraft, createPersonaDraft, parseLibraryFile } from "@inkfern/formats";
+import {
+  completeSteps,
+  createCharacterDraft,
+  createPersonaDraft,
+  parseLibraryFile
+} from "@inkfern/formats";
 import { getMessageText } from "@inkfern/formats";
 import { createJsonCard, createPngCard, createScript } from "../../test/importFixtures";
 import { importFiles } from "../../test/importHarness";
@@ -11,7 +16,7 @@ import { exportItem } from ".";
 async function exportAndParse(library, request, imageResizer = identityImageResizer) {
   const { name, content } = await exportItem({ library, imageResizer }, request);
   const bytes = await collectBytes(iterateContentBytes(content));
-  return { name, item: parseLibraryFile({ name, bytes }).item };
+  return { name, item: completeSteps(parseLibraryFile({ name, bytes })).item };
 }
 
 async function seedJpegCharacter() {

@@ -10,6 +10,7 @@ import {
 } from "@inkfern/formats";
 import dayjs from "dayjs";
 import type { OutgoingFile } from "../platform";
+import { createYieldPoint, runSteps } from "../scheduling";
 import { listScopedScripts } from "../storage";
 import { createCardPng, type ExportContext } from "./characterExport";
 import { iterateChatText, readChatExport } from "./chatExport";
@@ -48,7 +49,10 @@ async function exportCharacterFile(
     scripts: await listScopedScripts(library, id)
   };
   const name = getExportName(character);
-  if (format === "json") return createJsonFile(name, exportCharacterJson(content));
+  if (format === "json") {
+    const text = await runSteps(exportCharacterJson(content), createYieldPoint(context.signal));
+    return createJsonFile(name, text);
+  }
   const { bytes } = await createCardPng(context, content);
   return { name: toSafeFileName(name, "png"), content: bytes, mimeType: "image/png" };
 }
@@ -78,7 +82,8 @@ export async function exportItem(
       return exportChatFile(context, request.id);
     case "lorebook": {
       const lorebook = await readEntity(library.lorebooks, request.id);
-      return createJsonFile(getExportName(lorebook), exportLorebook(lorebook));
+      const text = await runSteps(exportLorebook(lorebook), createYieldPoint(context.signal));
+      return createJsonFile(getExportName(lorebook), text);
     }
     case "preset": {
       const preset = await readEntity(library.presets, request.id);

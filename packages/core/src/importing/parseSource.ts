@@ -9,6 +9,7 @@ import {
   type ParseResult
 } from "@inkfern/formats";
 import { strFromU8 } from "fflate";
+import { runSteps } from "../scheduling";
 import { CHUNK_LENGTH, collectBytes, joinBytes, sliceBytes } from "./importSource";
 import type { ImportSource } from "./importSource";
 import { ImportProblemError } from "./problems";
@@ -73,7 +74,8 @@ export async function parseSource(
 
   const bytes = joinBytes(chunks);
   const result: ParseResult =
-    chatParser?.finish() ?? parseLibraryFile({ name: source.name, bytes });
+    chatParser?.finish() ??
+    (await runSteps(parseLibraryFile({ name: source.name, bytes }), () => finishStep(1)));
   if (!result.ok) throw new ImportProblemError(result.error);
   if (result.item.kind === "chat") await visitMessages?.(result.item.messages);
   return { item: result.item, bytes };

@@ -1,6 +1,6 @@
 import type { LibraryItem } from "@inkfern/formats";
 import type { PickedFile } from "../platform";
-import { CancelledError } from "../scheduling";
+import { CancelledError, createYieldPoint } from "../scheduling";
 import { createId } from "../storage";
 import { createFileSource } from "./importSource";
 import type {
@@ -87,7 +87,11 @@ export async function scanFiles(
   options: JobOptions = {}
 ): Promise<ImportScan> {
   const listings: FileListing[] = [];
-  for (const file of pickedFiles) listings.push(await listFiles(file));
+  const yieldToUi = createYieldPoint(options.signal);
+  for (const file of pickedFiles) {
+    listings.push(await listFiles(file));
+    await yieldToUi();
+  }
 
   const files = listings.flatMap(listing => listing.files);
   const {

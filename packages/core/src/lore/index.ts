@@ -7,3 +7,4 @@ export type {
   ScanMessage,
   TriggeredLore
 } from "./loreTypes";
+export { prepareLorebook } from "./prepareLorebook";

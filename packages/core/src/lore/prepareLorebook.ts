@@ -1,4 +1,5 @@
-import type { Lorebook, LoreEntry } from "@inkfern/formats";
+import { completeSteps, mapInSteps } from "@inkfern/formats";
+import type { Lorebook, LoreEntry, Steps } from "@inkfern/formats";
 import { containsMacro, hashText } from "../macros";
 import { compileKeyPattern, type Pattern } from "../regex";
 import type { LorebooksBySource } from "./loreTypes";
@@ -86,13 +87,14 @@ function prepareEntry(lorebook: Lorebook, entry: LoreEntry): PreparedEntry {
   };
 }
 
-function prepareLorebook(lorebook: Lorebook): PreparedEntry[] {
-  const entries =
-    preparedLorebooks.get(lorebook) ??
-    lorebook.entries
-      .filter(entry => entry.enabled)
-      .sort((a, b) => b.order - a.order || a.uid - b.uid)
-      .map(entry => prepareEntry(lorebook, entry));
+/** The result is cached, so a caller that can yield prepares each lorebook before the prompt. */
+export function* prepareLorebook(lorebook: Lorebook): Steps<PreparedEntry[]> {
+  const cachedEntries = preparedLorebooks.get(lorebook);
+  if (cachedEntries) return cachedEntries;
+  const enabledEntries = lorebook.entries
+    .filter(entry => entry.enabled)
+    .sort((a, b) => b.order - a.order || a.uid - b.uid);
+  const entries = yield* mapInSteps(enabledEntries, entry => prepareEntry(lorebook, entry));
   preparedLorebooks.set(lorebook, entries);
   return entries;
 }
@@ -102,7 +104,7 @@ export function prepareEntries({ chat, character, global }: LorebooksBySource): 
   const visitedIds = new Set<string>();
   return [chat, character, global].flatMap(lorebooks => {
     const newLorebooks = lorebooks.filter(({ id }) => !visitedIds.has(id) && visitedIds.add(id));
-    const entries = newLorebooks.flatMap(prepareLorebook);
+    const entries = newLorebooks.flatMap(lorebook => completeSteps(prepareLorebook(lorebook)));
     return newLorebooks.length > 1
       ? entries.sort((a, b) => b.entry.order - a.entry.order)
       : entries;

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { parseLibraryFile } from "@inkfern/formats";
+import { completeSteps, parseLibraryFile } from "@inkfern/formats";
 import { createPromptInput, toEntity } from "../../test/promptFixtures";
 import { activateLore } from "../lore";
 import { createMacroContext, expandMacros } from "../macros";
@@ -21,10 +21,12 @@ const cases = readdirSync(casesDirectory)
   .flatMap(fileName => JSON.parse(readFileSync(path.join(casesDirectory, fileName), "utf8")));
 
 function importLines(name, values) {
-  const result = parseLibraryFile({
-    name,
-    bytes: Buffer.from(values.map(value => JSON.stringify(value)).join("\n"))
-  });
+  const result = completeSteps(
+    parseLibraryFile({
+      name,
+      bytes: Buffer.from(values.map(value => JSON.stringify(value)).join("\n"))
+    })
+  );
   if (!result.ok) throw new Error(`Import of ${name} failed: ${JSON.stringify(result.error)}`);
   return result.item;
 }

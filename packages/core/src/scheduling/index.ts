@@ -1,3 +1,5 @@
+import type { Steps } from "@inkfern/formats";
+
 const TIME_SLICE_MS = 16;
 
 /**
@@ -13,6 +15,19 @@ export function createYieldPoint(signal?: AbortSignal): () => Promise<void> {
     }
     if (signal?.aborted) throw new CancelledError();
   };
+}
+
+/** Runs `steps` with a yield point before, between and after them. */
+export async function runSteps<Result>(
+  steps: Steps<Result>,
+  yieldToUi: () => Promise<void>
+): Promise<Result> {
+  await yieldToUi();
+  for (;;) {
+    const step = steps.next();
+    await yieldToUi();
+    if (step.done) return step.value;
+  }
 }
 
 export class CancelledError extends Error {

@@ -62,7 +62,9 @@ async function applyPage(context: SyncContext, state: SyncState, page: Page): Pr
     await updateState(context, RESTARTED_PULL);
     return false;
   }
+  await context.yieldToUi();
   const changes = parseRecords(page.records);
+  await context.yieldToUi();
   await updateState(context, {
     ...measureClock(page.serverTime, context.getTime()),
     baselineRevision: state.baselineRevision ?? page.revision

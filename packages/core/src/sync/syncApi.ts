@@ -1,5 +1,5 @@
 import type { AxiosInstance } from "axios";
-import { fromByteArray, toByteArray } from "base64-js";
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { getJson, postJson, type ApiSchemas } from "../api";
 
 /** Long enough for the largest record or avatar on a slow connection. */
@@ -37,12 +37,12 @@ export function createSyncApi(http: AxiosInstance): SyncApi {
       getJson(http, "/sync/pull", { params: { since }, signal, timeout }),
     pushRecords: (request, signal) => postJson(http, "/sync/push", request, { signal, timeout }),
     async uploadAvatar({ generation, id, bytes }, signal) {
-      const body = { generation, id, content: fromByteArray(bytes) };
+      const body = { generation, id, content: toBase64(bytes) };
       await postJson(http, "/sync/avatar", body, { signal, timeout });
     },
     async downloadAvatar(id, signal) {
       const { content } = await getJson(http, "/sync/avatar", { params: { id }, signal, timeout });
-      return toByteArray(content);
+      return fromBase64(content);
     }
   };
 }

@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from "base64-js";
+import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { hashText } from "../macros";
 import { countTerms } from "./terms";
 
@@ -28,11 +28,12 @@ export function encodeEmbedding(text: string): string {
     countTerms(text),
     ([term, count]) => (getDimension(term) << COUNT_BITS) | Math.min(count, MAX_COUNT)
   );
-  return fromByteArray(new Uint8Array(entries.buffer));
+  return toBase64(new Uint8Array(entries.buffer));
 }
 
 export function decodeEmbedding(encoded: string): Embedding {
-  const entries = new Uint32Array(toByteArray(encoded).buffer);
+  const { buffer, byteOffset, length } = fromBase64(encoded);
+  const entries = new Uint32Array(buffer, byteOffset, length / Uint32Array.BYTES_PER_ELEMENT);
   return { entries, termCount: entries.reduce((sum, entry) => sum + (entry & MAX_COUNT), 0) };
 }
 

@@ -8,6 +8,14 @@ export function getVersionKey(chatId: string): string {
   return `${getIndexPrefix(chatId)}version`;
 }
 
+/**
+ * Holds the first chunk index without a stale marker while the index is being created. It sorts
+ * after the markers, so a removal of the index deletes it before them.
+ */
+export function getCreationCursorKey(chatId: string): string {
+  return `${getIndexPrefix(chatId)}unmarked`;
+}
+
 /** Followed by a chunk index. */
 export function getEmbeddingPrefix(chatId: string): string {
   return `${getIndexPrefix(chatId)}embedding/`;

@@ -1,15 +1,22 @@
 import { formatChunk } from "../prompt";
 import { createYieldPoint } from "../scheduling";
-import type { Change, Library } from "../storage";
+import { toDeletions, type Change, type Library } from "../storage";
 import { getChunkIndex, readChunk } from "./chunks";
 import { encodeEmbedding } from "./embedding";
-import { getEmbeddingPrefix, getStalePrefix, getVersionKey, parseKeyIndex } from "./indexKeys";
+import {
+  getCreationCursorKey,
+  getEmbeddingPrefix,
+  getStalePrefix,
+  getVersionKey,
+  parseKeyIndex
+} from "./indexKeys";
 import { createStaleMarker, listIndexRemovals } from "./invalidation";
 
 /** Increment it when chunks, terms or embeddings change; stored indexes are then rebuilt. */
 const INDEX_VERSION = 1;
 /** Small, because a batch holds the write lock and runs without yielding. */
 const BATCH_CHUNK_COUNT = 8;
+const BATCH_MARKER_COUNT = 100;
 
 interface IndexingOptions {
   signal?: AbortSignal;
@@ -26,7 +33,7 @@ export async function updateIndex(
   const { database, store } = library;
   const prefix = getStalePrefix(chatId);
   const yieldToUi = createYieldPoint(signal);
-  await database.write(() => prepareIndexCreation(library, chatId));
+  await createIndex(library, chatId, yieldToUi);
   let staleCount = (await store.scanKeys({ prefix })).length;
   while (staleCount > 0) {
     if (staleCount > BATCH_CHUNK_COUNT) onProgress?.(staleCount);
@@ -47,17 +54,36 @@ export async function countChunks({ messages }: Library, chatId: string): Promis
   return lastMessage ? getChunkIndex(lastMessage.index) + 1 : 0;
 }
 
-/** A new index is one in which every chunk is stale. */
-async function prepareIndexCreation(library: Library, chatId: string): Promise<Change[]> {
+/** A new index is one in which every chunk is stale. Returns no changes once it exists. */
+async function prepareCreationBatch(library: Library, chatId: string): Promise<Change[]> {
   const versionKey = getVersionKey(chatId);
+  const cursorKey = getCreationCursorKey(chatId);
   if ((await library.store.get(versionKey)) === String(INDEX_VERSION)) return [];
   if (!(await library.chats.read(chatId))?.vectorMemory) return [];
-  const length = await countChunks(library, chatId);
+  const start = await library.database.read<number>(cursorKey);
+  if (start === undefined) {
+    return [...(await listIndexRemovals(library.store, chatId)), { key: cursorKey, value: 0 }];
+  }
+  const length = Math.min((await countChunks(library, chatId)) - start, BATCH_MARKER_COUNT);
+  if (length <= 0) return [...toDeletions([cursorKey]), { key: versionKey, value: INDEX_VERSION }];
   return [
-    ...(await listIndexRemovals(library.store, chatId)),
-    ...Array.from({ length }, (_, chunkIndex) => createStaleMarker(chatId, chunkIndex)),
-    { key: versionKey, value: INDEX_VERSION }
+    ...Array.from({ length }, (_, offset) => createStaleMarker(chatId, start + offset)),
+    { key: cursorKey, value: start + length }
   ];
+}
+
+async function createIndex(
+  library: Library,
+  chatId: string,
+  yieldToUi: () => Promise<void>
+): Promise<void> {
+  let changes: Change[] = [];
+  do {
+    await library.database.write(
+      async () => (changes = await prepareCreationBatch(library, chatId))
+    );
+    await yieldToUi();
+  } while (changes.length > 0);
 }
 
 async function embedChunk(library: Library, chatId: string, staleKey: string): Promise<Change[]> {

@@ -206,6 +206,11 @@ describe("the index", () => {
     expect(await (await restart()).recall("astrolabe")).toHaveLength(1);
   });
 
+  test("covers a chat whose chunks are marked in several writes", async () => {
+    const { recall } = await setUp(createTexts(1000, { 990: FACT }));
+    expect((await recall("astrolabe"))[0].text).toContain(FACT);
+  });
+
   test("stops building when the signal is aborted", async () => {
     const { recall } = await setUp();
     await expect(recall("astrolabe", { signal: AbortSignal.abort() })).rejects.toThrow(

@@ -1,4 +1,5 @@
 import {
+  completeSteps,
   createCharacterDraft,
   createLorebookDraft,
   createLoreEntry,
@@ -82,7 +83,9 @@ test("merges linked lorebooks into one embedded book with unique ids", () => {
     createLorebookDraft({ entries: [createLoreEntry({ uid: 0, keys: ["pier"], position })] })
   );
   const character = createCharacterDraft({ name: "Odile" });
-  const { data } = JSON.parse(exportCharacterJson({ character, lorebooks, scripts: [] }));
+  const { data } = JSON.parse(
+    completeSteps(exportCharacterJson({ character, lorebooks, scripts: [] }))
+  );
   expect(data.character_book.entries).toMatchObject([
     { id: 0, keys: ["pier"], enabled: true, position: "after_char", extensions: { position: 4 } },
     { id: 1, keys: ["pier"], enabled: true, position: "before_char", extensions: { position: 0 } }

@@ -5,6 +5,7 @@ import { formatJsonFile, getPath, setPath, toObject, type JsonObject } from "../
 import type { CharacterItem } from "../library/items";
 import { getExportName, normalizeName } from "../library/names";
 import type { ImportWarning } from "../library/problems";
+import type { Steps } from "../library/steps";
 import { readEmbeddedLorebook, writeEmbeddedLorebook } from "../lorebook/lorebookJson";
 import { embedScripts, extractScripts } from "../regex/regexJson";
 import { CHARACTER_TABLE, fromCharacterValues, toCharacterValues } from "./characterFields";
@@ -29,7 +30,7 @@ function getSpecVersion({ spec, data }: JsonObject): Character["specVersion"] {
   return spec === undefined && data === undefined ? "v1" : "v2";
 }
 
-export function readCharacter(source: JsonObject, fileStem: string): CharacterItem {
+export function* readCharacter(source: JsonObject, fileStem: string): Steps<CharacterItem> {
   const warnings: ImportWarning[] = [];
   const { values, remainder } = readFields(CHARACTER_TABLE, source);
   const character = normalizeName<Draft<Character>>(
@@ -46,7 +47,7 @@ export function readCharacter(source: JsonObject, fileStem: string): CharacterIt
 
   const bookPath = getPath(source, BOOK_PATH) ? BOOK_PATH : ROOT_BOOK_PATH;
   const book = getPath(source, bookPath);
-  const lorebook = readEmbeddedLorebook(book, `${character.name}'s Lorebook`, warnings);
+  const lorebook = yield* readEmbeddedLorebook(book, `${character.name}'s Lorebook`, warnings);
   if (lorebook) setPath(remainder, bookPath, undefined);
   const scripts = extractScripts(remainder, SCRIPTS_PATH, character.name, warnings);
   const lorebookName = text.decode(getPath(source, WORLD_PATH)) || null;
@@ -67,19 +68,20 @@ export function convertToV3(card: JsonObject): JsonObject {
   return { ...card, ...V3_HEADER, data: { ...data, group_only_greetings } };
 }
 
-export function writeCharacter({ character, lorebooks, scripts }: CharacterExport): JsonObject {
+export function* writeCharacter(content: CharacterExport): Steps<JsonObject> {
+  const { character, lorebooks, scripts } = content;
   const values = toCharacterValues({ ...character, name: getExportName(character) });
   const card: JsonObject = {
     ...(character.specVersion === "v3" ? V3_HEADER : V2_HEADER),
     ...writeFields(CHARACTER_TABLE, values, getRemainder(character))
   };
   if (toObject(card.data).extensions === undefined) setPath(card, ["data", "extensions"], {});
-  if (lorebooks.length > 0) setPath(card, BOOK_PATH, writeEmbeddedLorebook(lorebooks));
+  if (lorebooks.length > 0) setPath(card, BOOK_PATH, yield* writeEmbeddedLorebook(lorebooks));
   embedScripts(card, SCRIPTS_PATH, scripts);
   if (character.specVersion !== "v3") return card;
   return { ...convertToV3(card), spec_version: card.spec_version };
 }
 
-export function exportCharacterJson(content: CharacterExport): string {
-  return formatJsonFile(writeCharacter(content));
+export function* exportCharacterJson(content: CharacterExport): Steps<string> {
+  return formatJsonFile(yield* writeCharacter(content));
 }

@@ -1,7 +1,13 @@
 import { deflateSync } from "node:zlib";
 import encodeChunks from "png-chunks-encode";
 import extractChunks from "png-chunks-extract";
-import { createCharacterDraft, exportCharacterPng, FormatError, parseLibraryFile } from "..";
+import {
+  completeSteps,
+  createCharacterDraft,
+  exportCharacterPng,
+  FormatError,
+  parseLibraryFile
+} from "..";
 import { createPlaceholderPng } from "../png/placeholderPng";
 
 const IMAGE_CHUNKS = extractChunks(createPlaceholderPng());
@@ -19,10 +25,10 @@ const createChunk = (name, ...parts) => ({
 });
 const createPng = (...chunks) =>
   encodeChunks([...IMAGE_CHUNKS.slice(0, -1), ...chunks, IMAGE_CHUNKS.at(-1)]);
-const parsePng = bytes => parseLibraryFile({ name: "card.png", bytes });
+const parsePng = bytes => completeSteps(parseLibraryFile({ name: "card.png", bytes }));
 
 test("writes the bytes that png-chunks-encode writes", () => {
-  const png = exportCharacterPng(CONTENT, null);
+  const png = completeSteps(exportCharacterPng(CONTENT, null));
   expect(Buffer.from(encodeChunks(extractChunks(png))).equals(png)).toBe(true);
 });
 
@@ -31,7 +37,7 @@ test("replaces stale card chunks and keeps other text chunks", () => {
     createChunk("tEXt", "Comment\0drawn in ink"),
     createChunk("zTXt", "CCV3\0\0", deflateSync(encodeCard("Stale")))
   );
-  const png = exportCharacterPng(CONTENT, avatar);
+  const png = completeSteps(exportCharacterPng(CONTENT, avatar));
   const keywords = extractChunks(png)
     .filter(({ name }) => name.endsWith("Xt"))
     .map(({ data }) => Buffer.from(data).toString().split("\0")[0]);
@@ -40,7 +46,9 @@ test("replaces stale card chunks and keeps other text chunks", () => {
 });
 
 test("refuses an avatar that is not a PNG", () => {
-  expect(() => exportCharacterPng(CONTENT, Uint8Array.of(0xff, 0xd8, 0xff))).toThrow(FormatError);
+  expect(() => completeSteps(exportCharacterPng(CONTENT, Uint8Array.of(0xff, 0xd8, 0xff)))).toThrow(
+    FormatError
+  );
 });
 
 test.each([

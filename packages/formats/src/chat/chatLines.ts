@@ -1,6 +1,7 @@
 import { isObject, type JsonObject } from "../fields/json";
 import { parseJson } from "../library/parseJson";
 import { FormatError } from "../library/problems";
+import { completeSteps } from "../library/steps";
 
 const FIRST_LINES = /^([^\r\n]*)\s*([^\r\n]*)\s*([^\r\n]*)/;
 
@@ -16,7 +17,7 @@ export function isChatHeader(source: JsonObject): boolean {
 export function parseChatLine(line: string): JsonObject | undefined {
   if (!line.startsWith("{") || !line.endsWith("}")) return undefined;
   try {
-    const value = parseJson(line);
+    const value = completeSteps(parseJson(line));
     return isObject(value) ? value : undefined;
   } catch (error) {
     if (error instanceof FormatError) return undefined;

@@ -1,5 +1,5 @@
 import { strToU8 } from "fflate";
-import { createChatParser, parseLibraryFile } from "..";
+import { completeSteps, createChatParser, parseLibraryFile } from "..";
 import { createTextFile, formatLines, importLines } from "../../test/roundTrip";
 
 const HEADER = { user_name: "unused", character_name: "unused", chat_metadata: {} };
@@ -7,7 +7,8 @@ const GREETING = { name: "渡し守", is_user: false, mes: "足元に気をつ�
 const REPLY = { name: "Tamsin", is_user: true, mes: "Thanks." };
 const TEXT = formatLines([HEADER, GREETING, REPLY]);
 
-const parseText = text => parseLibraryFile(createTextFile("Sample.jsonl", text)).item;
+const parseText = text =>
+  completeSteps(parseLibraryFile(createTextFile("Sample.jsonl", text))).item;
 
 test("gives the same result when the bytes arrive one at a time", () => {
   const text = `\ufeff${TEXT}\nbroken`.replaceAll("\n", "\r\n");

@@ -1,5 +1,8 @@
 import { MAX_NESTING_DEPTH } from "./limits";
 import { FormatError } from "./problems";
+import type { Steps } from "./steps";
+
+const TOKENS_PER_STEP = 5000;
 
 function hasFewOpeningBrackets(text: string): boolean {
   const pattern = /[[{]/g;
@@ -19,11 +22,12 @@ function findStringEnd(text: string, start: number): number {
   return text.length;
 }
 
-function isTooDeeplyNested(text: string): boolean {
+function* isTooDeeplyNested(text: string): Steps<boolean> {
   if (hasFewOpeningBrackets(text)) return false;
   const pattern = /["[\]{}]/g;
   let depth = 0;
-  while (depth >= 0 && pattern.test(text)) {
+  for (let tokenCount = 0; depth >= 0 && pattern.test(text); tokenCount++) {
+    if (tokenCount % TOKENS_PER_STEP === 0) yield;
     const token = text[pattern.lastIndex - 1];
     if (token === '"') pattern.lastIndex = findStringEnd(text, pattern.lastIndex);
     else if (token === "]" || token === "}") depth--;
@@ -33,8 +37,8 @@ function isTooDeeplyNested(text: string): boolean {
 }
 
 /** Returns undefined for invalid JSON. Throws a `FormatError` past `MAX_NESTING_DEPTH`. */
-export function parseJson(text: string): unknown {
-  if (isTooDeeplyNested(text)) {
+export function* parseJson(text: string): Steps<unknown> {
+  if (yield* isTooDeeplyNested(text)) {
     throw new FormatError({ cause: "tooDeeplyNested", maxDepth: MAX_NESTING_DEPTH });
   }
   try {

@@ -1,8 +1,9 @@
-import { checkFileSize, MAX_CHAT_BYTES, MAX_FILE_BYTES, parseLibraryFile } from "..";
+import { checkFileSize, completeSteps, MAX_CHAT_BYTES, MAX_FILE_BYTES, parseLibraryFile } from "..";
 import { createTextFile, importJson } from "../../test/roundTrip";
 import { MAX_ITEM_COUNT } from "./limits";
 
-const parseText = (text, name = "Sample.json") => parseLibraryFile(createTextFile(name, text));
+const parseText = (text, name = "Sample.json") =>
+  completeSteps(parseLibraryFile(createTextFile(name, text)));
 
 test.each([
   ["lorebook", { name: "Coast", description: "", entries: [] }],
@@ -80,6 +81,9 @@ describe.each([
     ["big-endian", Buffer.from(littleEndianBytes).swap16()]
   ])("reads like UTF-8 when it is %s", (_byteOrder, bytes) => {
     const { item } = parseText(text);
-    expect(parseLibraryFile({ name: "Sample.json", bytes })).toEqual({ ok: true, item });
+    expect(completeSteps(parseLibraryFile({ name: "Sample.json", bytes }))).toEqual({
+      ok: true,
+      item
+    });
   });
 });

@@ -17,6 +17,7 @@ import { checkFileSize } from "./limits";
 import { getFileStem } from "./names";
 import { parseJson } from "./parseJson";
 import { FormatError, type ImportError } from "./problems";
+import type { Steps } from "./steps";
 
 interface LibraryFile {
   name: string;
@@ -40,15 +41,15 @@ function describeInvalidJson(name: string): ImportError {
   return { cause: /\.png$/i.test(name) ? "notPng" : "invalidJson" };
 }
 
-function readJsonValue(name: string, value: unknown): LibraryItem {
+function* readJsonValue(name: string, value: unknown): Steps<LibraryItem> {
   const format = detectFormat(value);
   const source = toObject(value);
   const fileStem = getFileStem(name);
   switch (format?.kind) {
     case "character":
-      return readCharacter(source, fileStem);
+      return yield* readCharacter(source, fileStem);
     case "lorebook":
-      return readLorebookFile(source, fileStem, format.dialect);
+      return yield* readLorebookFile(source, fileStem, format.dialect);
     case "persona":
       return readPersonaBackup(source);
     case "preset":
@@ -73,7 +74,7 @@ function assertFileSize({ name, bytes }: LibraryFile, isChat?: boolean): void {
   if (sizeError) throw new FormatError(sizeError);
 }
 
-function readTextFile(file: LibraryFile): LibraryItem {
+function* readTextFile(file: LibraryFile): Steps<LibraryItem> {
   const { name, bytes } = file;
   rejectOtherBinaryFormats(name, strFromU8(bytes.subarray(0, SIGNATURE_LENGTH), true));
   // The Encoding Standard's "decode": UTF-8, or the encoding that a byte order mark names.
@@ -81,22 +82,23 @@ function readTextFile(file: LibraryFile): LibraryItem {
   if (!/\S/.test(text)) throw new FormatError({ cause: "emptyFile" });
   if (startsLikeChat(text)) return parseChat(name, text);
   assertFileSize(file, false);
-  const value = parseJson(text);
+  const value = yield* parseJson(text);
   if (value === undefined) throw new FormatError(describeInvalidJson(name));
-  return readJsonValue(name, value);
+  yield;
+  return yield* readJsonValue(name, value);
 }
 
-function readFile(file: LibraryFile): LibraryItem {
+function* readFile(file: LibraryFile): Steps<LibraryItem> {
   assertFileSize(file);
-  if (!isPng(file.bytes)) return readTextFile(file);
+  if (!isPng(file.bytes)) return yield* readTextFile(file);
   assertFileSize(file, false);
-  return readCharacterPng(file.bytes, getFileStem(file.name));
+  return yield* readCharacterPng(file.bytes, getFileStem(file.name));
 }
 
 /** Parses a file of any supported kind. The content decides the kind. `file` is never modified. */
-export function parseLibraryFile(file: LibraryFile): ParseResult {
+export function* parseLibraryFile(file: LibraryFile): Steps<ParseResult> {
   try {
-    return { ok: true, item: readFile(file) };
+    return { ok: true, item: yield* readFile(file) };
   } catch (error) {
     if (error instanceof FormatError) return { ok: false, error: error.detail };
     throw error;

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import fc from "fast-check";
-import { parseLibraryFile } from "..";
+import { completeSteps, parseLibraryFile } from "..";
 import { jsonValue, SOURCE_ARBITRARIES } from "../../test/arbitraries";
 import {
   createTextFile,
@@ -63,10 +63,12 @@ function replaceValue(source, selectors, replacement) {
 }
 
 function expectErrorOrExportableItem(file) {
-  const result = parseLibraryFile(file);
+  const result = completeSteps(parseLibraryFile(file));
   if (!result.ok) expect(result.error.cause).toEqual(expect.any(String));
   else
-    expect(parseLibraryFile(createTextFile("Export.json", exportText(result.item))).ok).toBe(true);
+    expect(
+      completeSteps(parseLibraryFile(createTextFile("Export.json", exportText(result.item)))).ok
+    ).toBe(true);
 }
 
 describe.each(Object.entries(SOURCE_ARBITRARIES))("any %s", (kind, arbitrary) => {

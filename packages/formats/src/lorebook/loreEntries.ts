@@ -4,6 +4,7 @@ import { getRemainder, readFields, writeFields } from "../fields/fieldTable";
 import { isObject, omitKeys, toArray, type JsonObject } from "../fields/json";
 import { assignUniqueIds } from "../fields/uniqueIds";
 import { selectObjects, type ImportWarning } from "../library/problems";
+import { mapInSteps, type Steps } from "../library/steps";
 import {
   ENTRY_TABLES,
   fromEntryValues,
@@ -35,11 +36,11 @@ function detectDialect(source: JsonObject): Dialect {
 }
 
 /** `container` is an array of entries, or an object that maps each uid to its entry. */
-export function readEntries(
+export function* readEntries(
   container: unknown,
   foreignDialect: ForeignDialect | undefined,
   warnings: ImportWarning[]
-): LoreEntry[] {
+): Steps<LoreEntry[]> {
   const objects = selectObjects(
     isObject(container) ? Object.values(container) : toArray(container),
     warnings
@@ -50,7 +51,7 @@ export function readEntries(
   const uids = assignUniqueIds(
     sources.map(source => decodeNumber(source.uid ?? source.id) ?? containerKeys.get(source))
   );
-  return sources.map((source, index) => {
+  return yield* mapInSteps(sources, (source, index) => {
     const dialect = foreignDialect ?? detectDialect(source);
     const { values, remainder } = readFields(ENTRY_TABLES[dialect], source);
     values.uid = uids[index] ?? index;
@@ -88,9 +89,9 @@ function writeEmbeddedEntry(entry: LoreEntry): JsonObject {
   return writeFields(ENTRY_TABLES.embedded, values, { ...own, position: "after_char" }, true);
 }
 
-export function writeStandaloneEntries(entries: LoreEntry[]): JsonObject {
+export function* writeStandaloneEntries(entries: LoreEntry[]): Steps<JsonObject> {
   const uids = assignUniqueIds(entries.map(({ uid }) => uid));
-  const outputs = entries.map(writeStandaloneEntry);
+  const outputs = yield* mapInSteps(entries, writeStandaloneEntry);
   const container: Record<string, JsonObject> = {};
   outputs.forEach((output, index) => {
     const uid = uids[index] ?? index;
@@ -105,8 +106,8 @@ export function writeStandaloneEntries(entries: LoreEntry[]): JsonObject {
 }
 
 /** Keeps each entry's original `id`, which may be a string, unless an earlier entry has it. */
-export function writeEmbeddedEntries(entries: LoreEntry[]): JsonObject[] {
-  const outputs = entries.map(writeEmbeddedEntry);
+export function* writeEmbeddedEntries(entries: LoreEntry[]): Steps<JsonObject[]> {
+  const outputs = yield* mapInSteps(entries, writeEmbeddedEntry);
   const ids = assignUniqueIds(
     outputs.map((output, index) => decodeNumber(output.id) ?? entries[index]?.uid)
   );

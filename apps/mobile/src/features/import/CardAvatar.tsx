@@ -1,5 +1,5 @@
 import { createThumbnailLoader, type ImportSource } from "@inkfern/core/importing";
-import { fromByteArray } from "base64-js";
+import { toBase64 } from "@exodus/bytes/base64.js";
 import { useEffect, useReducer, type ReactElement } from "react";
 import { Image } from "react-native";
 import { Avatar } from "../../components";
@@ -27,7 +27,7 @@ export function CardAvatar(props: { name: string; source?: ImportSource }): Reac
     if (!source || thumbnailUris.has(source)) return;
     const controller = new AbortController();
     void loadThumbnail(source, controller.signal).then(bytes => {
-      if (bytes) thumbnailUris.set(source, `data:image/jpeg;base64,${fromByteArray(bytes)}`);
+      if (bytes) thumbnailUris.set(source, `data:image/jpeg;base64,${toBase64(bytes)}`);
       if (!controller.signal.aborted) forceRender();
     });
     return () => controller.abort();
