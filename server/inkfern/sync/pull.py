@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from inkfern.database import require_index_order
 from inkfern.services import Services
 from inkfern.sync.cloud_copy import get_server_time, lock_sync_account
 from inkfern.sync.models import SyncAccount, SyncRecord
@@ -33,6 +34,7 @@ def find_page_end(session: Session, account: SyncAccount, since: int) -> int:
 def read_record_page(services: Services, user_id: UUID, since: int) -> PullResponse:
     with services.database.begin() as session:
         account = lock_sync_account(session, user_id, is_shared=True)
+        require_index_order(session)
         cursor = find_page_end(session, account, since)
         records = session.scalars(
             select(SyncRecord)

@@ -5,10 +5,11 @@ from hashlib import sha256
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Text, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from inkfern.database import require_index_order
 from inkfern.errors import ApiError, ErrorCode
 from inkfern.events import SYNC_CHANGED
 from inkfern.services import Services
@@ -37,14 +38,24 @@ class Version:
 
 
 def read_versions(session: Session, user_id: UUID, keys: set[str]) -> dict[str, Version]:
-    rows = session.execute(
+    """Descend the primary key once per key; `key IN (...)` can read all of the user's rows."""
+    require_index_order(session)
+    requested = func.unnest(literal(list(keys), ARRAY(Text))).table_valued("key").render_derived()
+    next_record = (
         select(
             SyncRecord.key,
             SyncRecord.updated_at,
             SyncRecord.digest,
             SyncRecord.avatar_id,
             SyncRecord.byte_count,
-        ).where(SyncRecord.user_id == user_id, SyncRecord.key.in_(keys))
+        )
+        .where(SyncRecord.user_id == user_id, SyncRecord.key >= requested.c.key)
+        .order_by(SyncRecord.key)
+        .limit(1)
+        .lateral()
+    )
+    rows = session.execute(
+        select(next_record).join_from(requested, next_record, next_record.c.key == requested.c.key)
     )
     return {
         row.key: Version(row.updated_at, row.digest, row.avatar_id, row.byte_count) for row in rows

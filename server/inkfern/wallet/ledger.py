@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from inkfern.database import require_index_order
 from inkfern.services import Services
 from inkfern.wallet.models import GemLedgerEntry, GemWallet
 from inkfern.wallet.schemas import LedgerEntry, LedgerPage, LedgerQuery
@@ -21,6 +22,7 @@ def read_ledger_page(services: Services, user_id: UUID, query: LedgerQuery) -> L
     if query.cursor:
         statement = statement.where(GemLedgerEntry.id < int(query.cursor))
     with services.database() as session:
+        require_index_order(session)
         rows = session.scalars(statement.limit(query.limit + 1)).all()
     entries = [LedgerEntry.model_validate(row) for row in rows[: query.limit]]
     has_next_page = len(rows) > query.limit
