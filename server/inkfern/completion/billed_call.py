@@ -29,6 +29,8 @@ logger = logging.getLogger(__name__)
 # Shared by all streams of a worker. System calls per batch dominate the cost of relaying, so this
 # bound leaves CPU time for new requests. The first text of a reply is never delayed.
 BATCHES_PER_SECOND = 500
+# Each batch also wakes the app, which renders only every 100 ms.
+MIN_BATCH_INTERVAL_SECONDS = 0.05
 MAX_BATCH_INTERVAL_SECONDS = 0.5
 # Longer than a restart of PostgreSQL.
 SETTLEMENT_TIMEOUT_SECONDS = 15
@@ -171,8 +173,8 @@ class BilledCall:
 
     def _get_batch_interval(self) -> float:
         """Let events accumulate in the socket for longer the more streams this worker relays."""
-        stream_count = self._services.upstream.open_stream_count
-        return min(stream_count / BATCHES_PER_SECOND, MAX_BATCH_INTERVAL_SECONDS)
+        interval = self._services.upstream.open_stream_count / BATCHES_PER_SECOND
+        return min(max(interval, MIN_BATCH_INTERVAL_SECONDS), MAX_BATCH_INTERVAL_SECONDS)
 
     def _read_upstream(self, prompt: Prompt) -> None:
         try:
