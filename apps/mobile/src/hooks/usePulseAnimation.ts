@@ -12,7 +12,7 @@ export function usePulseAnimation(
   options: PulseOptions
 ): CSSAnimationProperties & { opacity: number } {
   const { minOpacity, durationMs, delayMs = 0 } = options;
-  if (useReducedMotion()) return { opacity: 1 };
+  if (useReducedMotion()) return { opacity: 1, animationName: "none" };
   return {
     opacity: minOpacity,
     animationName: { from: { opacity: minOpacity }, to: { opacity: 1 } },

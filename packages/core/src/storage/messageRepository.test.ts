@@ -53,3 +53,15 @@ test("chat activity returns to the previous message after a deletion", async () 
   await library.messages.remove(await library.messages.getLast(chatId));
   expect(await library.chatActivity.getAll()).toMatchObject([{ excerpt: "m10" }]);
 });
+
+test("a reply that grows past its excerpt does not notify the activity list", async () => {
+  const library = await openMemoryLibrary();
+  const text = "The tide rises. ".repeat(20);
+  const { chat } = await seedChat(library, [text]);
+  const activity = await library.chatActivity.getAll();
+
+  const swipes = [{ text: `${text}It falls.`, reasoning: "" }];
+  await library.messages.update(await library.messages.getLast(chat.id), { swipes });
+
+  expect(await library.chatActivity.getAll()).toBe(activity);
+});

@@ -7,9 +7,12 @@ import { getChatMemory } from "../memory";
 import { resolveCompletionModel } from "../models";
 import { loadRegexGuard } from "../regex";
 import { getBalance, getWalletResource } from "../wallet";
+import { toPlainText } from "./markdown/parseBlocks";
 
 /** Long enough for the first screen to finish rendering. */
 const PRELOAD_DELAY_MS = 1000;
+/** The Markdown rules compile at their first use. This text has the syntax of most replies. */
+const MARKDOWN_SAMPLE = '*A pause.* "Come in," she says. **Now.** *A smile.*';
 
 export const getChatEngine = defineAccountSingleton(scope => {
   const walletResource = getWalletResource(scope);
@@ -28,15 +31,17 @@ export const getChatEngine = defineAccountSingleton(scope => {
   });
 });
 
-/** Prepares the first chat, and stores drafts and partial replies when the app leaves the foreground. */
+/** Prepares the first chat, and stores drafts and partial replies on leaving the foreground. */
 export function useChatEffects(): void {
   const scope = useAccountScope();
   const engine = getChatEngine(scope);
 
   useEffect(() => {
-    // Opening a chat repeats the same reads and reports their failure.
-    const preload = (): void => void preloadChatData(scope.library, scope.signal).catch(() => null);
-    const timer = setTimeout(preload, PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => {
+      toPlainText(MARKDOWN_SAMPLE);
+      // Opening a chat repeats the same reads and reports their failure.
+      preloadChatData(scope.library, scope.signal).catch(() => undefined);
+    }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [scope]);
 
