@@ -1,6 +1,5 @@
-import type { Entity } from "@inkfern/formats";
 import { filterChanges, RECORD_PREFIX, type Change, type WriteHook } from "../storage";
-import type { RecordDescription } from "./records";
+import { parseEntity, type RecordDescription } from "./records";
 import { readState, writeSyncChanges, type SyncContext } from "./syncContext";
 import type { SyncState } from "./syncState";
 
@@ -77,14 +76,18 @@ export async function enqueueExistingRecords(context: SyncContext): Promise<void
     await writeSyncChanges(context, async state => {
       const after = state.enqueueCursor ?? "";
       const range = { prefix: RECORD_PREFIX, after, limit: ENQUEUE_PAGE_SIZE };
-      const records = await library.database.scan<Entity>(range);
-      const changes = await Promise.all(
-        records.map(async ({ key, value }) => {
-          const updatedAt = Math.max(0, Math.min(Math.round(value.updatedAt), state.serverTime));
-          const entry = (await readEntry(context, key)) ?? { key, updatedAt, isDeleted: false };
-          return toEntryChange(context, key, entry);
-        })
-      );
+      const records = await library.store.scan(range);
+      const entries = await Promise.all(records.map(({ key }) => readEntry(context, key)));
+      const changes: Change[] = [];
+      for (const [index, { key, value }] of records.entries()) {
+        // An unreadable record gets time 0, and the push reports it.
+        const changeTime = Math.round(parseEntity(key, value)?.updatedAt ?? 0);
+        const updatedAt = Math.max(0, Math.min(changeTime, state.serverTime));
+        if (!entries[index]) {
+          changes.push(toEntryChange(context, key, { key, updatedAt, isDeleted: false }));
+        }
+        await context.yieldToUi();
+      }
       const enqueueCursor = records.at(-1)?.key ?? null;
       return [...changes, { key: keys.state, value: { ...state, enqueueCursor } }];
     });

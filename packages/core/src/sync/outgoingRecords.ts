@@ -18,15 +18,29 @@ export interface OutgoingRecord {
   rejectionReason?: RejectionReason;
 }
 
-/** Resolves to undefined when the entry is gone or must stay in the journal for now. */
-export async function readOutgoingRecord(
+interface StoredChange {
+  entry: JournalEntry;
+  /** The record's JSON. */
+  data: string | undefined;
+}
+
+/** Resolves to undefined when the entry is gone or rejected. */
+export async function readStoredChange(
   context: SyncContext,
   key: string
-): Promise<OutgoingRecord | undefined> {
+): Promise<StoredChange | undefined> {
   // The entry is read first: an edit after this read changes it, so the edit stays pending.
   const entry = await readEntry(context, key);
   if (!entry || entry.rejection) return undefined;
-  const data = await context.library.store.get(key);
+  return { entry, data: await context.library.store.get(key) };
+}
+
+/** Returns undefined when the entry must stay in the journal for now. */
+export function toOutgoingRecord(
+  context: SyncContext,
+  { entry, data }: StoredChange
+): OutgoingRecord | undefined {
+  const { key } = entry;
   const entity = data === undefined ? undefined : parseEntity(key, data);
   const outgoing = { entry, description: describeRecord(key, entity) };
   const version = { key, updatedAt: entry.updatedAt, schemaVersion: SCHEMA_VERSION };

@@ -2,7 +2,7 @@ import type { ApiSchemas } from "../api";
 import type { Change } from "../storage";
 import { transferAvatars, uploadAvatar, type AvatarUploadResult } from "./avatars";
 import { readEntry, toEntryChange, type RejectionReason } from "./journal";
-import { readOutgoingRecord, type OutgoingRecord } from "./outgoingRecords";
+import { readStoredChange, toOutgoingRecord, type OutgoingRecord } from "./outgoingRecords";
 import { readState, writeSyncChanges, type SyncContext } from "./syncContext";
 import { measureClock, type SyncState } from "./syncState";
 
@@ -113,12 +113,16 @@ export async function pushChanges(context: SyncContext): Promise<boolean> {
   let batchLength = 0;
 
   for (let start = 0; start < entryKeys.length; start += CONCURRENT_READ_COUNT) {
-    const records = await Promise.all(
+    const changes = await Promise.all(
       entryKeys
         .slice(start, start + CONCURRENT_READ_COUNT)
-        .map(entryKey => readOutgoingRecord(context, entryKey.slice(prefix.length)))
+        .map(entryKey => readStoredChange(context, entryKey.slice(prefix.length)))
     );
-    for (const record of records.filter(each => each !== undefined)) {
+    for (const change of changes) {
+      // A record can be a lorebook of several megabytes, so each is parsed in its own step.
+      await context.yieldToUi();
+      const record = change && toOutgoingRecord(context, change);
+      if (!record) continue;
       const length = record.version?.data?.length ?? 0;
       const isFull = batch.length === MAX_BATCH_RECORDS || batchLength + length > MAX_BATCH_LENGTH;
       if (isFull && batch.length > 0) {
@@ -129,7 +133,6 @@ export async function pushChanges(context: SyncContext): Promise<boolean> {
       batch.push(record);
       batchLength += length;
     }
-    await context.yieldToUi();
   }
   if (batch.length > 0) await uploader.pushBatch(batch);
   return uploader.isBehind;

@@ -134,6 +134,15 @@ describe("uploads", () => {
     expect(phone.getRequests("pushRecords").flatMap(({ records }) => records)).toEqual([]);
     expect(await readRejections(phone)).toMatchObject([{ label: "Odd", reason: "unreadable" }]);
   });
+
+  test("a damaged record that predates sync is listed as unreadable", async () => {
+    const tablet = await network.addDevice();
+    await tablet.store.write([{ key: "record/character/damaged", value: '{"id": "dam' }]);
+
+    await tablet.runCycle();
+
+    expect(await readRejections(tablet)).toMatchObject([{ reason: "unreadable" }]);
+  });
 });
 
 describe("conflicts", () => {
