@@ -1,5 +1,5 @@
 import {
-  PREFIX_END,
+  getKeyBounds,
   type KeyRange,
   type KeyValueEntry,
   type KeyValueStore
@@ -14,11 +14,11 @@ interface EntrySchema extends DBSchema {
 type EntryStore = IDBPObjectStore<EntrySchema, ["entries"], "entries">;
 
 /** Returns undefined for an empty range, which `IDBKeyRange.bound` rejects. */
-function createKeyRange({ prefix, after, before, limit }: KeyRange): IDBKeyRange | undefined {
-  const prefixEnd = prefix + PREFIX_END;
-  const lower = after !== undefined && after >= prefix ? `${after}\0` : prefix;
-  const upper = before !== undefined && before < prefixEnd ? before : prefixEnd;
-  return lower < upper && limit !== 0 ? IDBKeyRange.bound(lower, upper, false, true) : undefined;
+function createKeyRange(range: KeyRange): IDBKeyRange | undefined {
+  const { lower, upper } = getKeyBounds(range);
+  return lower < upper && range.limit !== 0
+    ? IDBKeyRange.bound(lower, upper, false, true)
+    : undefined;
 }
 
 /** Narrows `keyRange` to its last `count` keys in two requests, instead of one request per row. */

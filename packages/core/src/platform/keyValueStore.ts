@@ -8,6 +8,21 @@ export interface KeyRange {
   reverse?: boolean;
 }
 
+/** Sorts after every ASCII character. */
+const PREFIX_END = "\u007f";
+
+/** The keys of `range` are at least `lower` and below `upper`. */
+export function getKeyBounds({ prefix, after, before }: KeyRange): {
+  lower: string;
+  upper: string;
+} {
+  const prefixEnd = prefix + PREFIX_END;
+  return {
+    lower: after !== undefined && after >= prefix ? `${after}\0` : prefix,
+    upper: before !== undefined && before < prefixEnd ? before : prefixEnd
+  };
+}
+
 export interface KeyValueEntry {
   key: string;
   value: string;

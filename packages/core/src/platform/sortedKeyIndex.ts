@@ -1,44 +1,79 @@
-import type { KeyRange } from "./keyValueStore";
+import { getKeyBounds, type KeyRange } from "./keyValueStore";
 
-/** Sorts after every ASCII character, so `prefix + PREFIX_END` bounds the keys with `prefix`. */
-export const PREFIX_END = "\u007f";
+const PAGE_LENGTH = 256;
 
-/** Range queries for a `KeyValueStore` whose backing storage is unordered. */
+/** The first index whose item is not below the searched one, or `items.length`. */
+function findLowerBound<Item>(items: readonly Item[], isBelow: (item: Item) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isBelow(items[middle] as Item)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+interface Position {
+  pageIndex: number;
+  page: string[];
+  offset: number;
+}
+
+/**
+ * Range queries for a `KeyValueStore` whose backing storage is unordered. The keys are held in
+ * short pages, because each change to a single array would move all later keys.
+ */
 export class SortedKeyIndex {
-  private readonly keys: string[];
+  /** Only the last page can be empty. */
+  private readonly pages: string[][];
 
   constructor(keys: string[] = []) {
-    this.keys = [...keys].sort();
+    const sortedKeys = [...keys].sort();
+    this.pages = Array.from({ length: Math.floor(keys.length / PAGE_LENGTH) + 1 }, (_, index) =>
+      sortedKeys.slice(index * PAGE_LENGTH, (index + 1) * PAGE_LENGTH)
+    );
   }
 
   add(key: string): void {
-    const index = this.findLowerBound(key);
-    if (this.keys[index] !== key) this.keys.splice(index, 0, key);
+    const { pageIndex, page, offset } = this.findPosition(key);
+    if (page[offset] === key) return;
+    page.splice(offset, 0, key);
+    if (page.length > 2 * PAGE_LENGTH)
+      this.pages.splice(pageIndex + 1, 0, page.splice(PAGE_LENGTH));
   }
 
   remove(key: string): void {
-    const index = this.findLowerBound(key);
-    if (this.keys[index] === key) this.keys.splice(index, 1);
+    const { pageIndex, page, offset } = this.findPosition(key);
+    if (page[offset] !== key) return;
+    page.splice(offset, 1);
+    if (page.length === 0 && this.pages.length > 1) this.pages.splice(pageIndex, 1);
   }
 
-  select({ prefix, after, before, limit = Infinity, reverse = false }: KeyRange): string[] {
-    let start = this.findLowerBound(prefix);
-    let end = this.findLowerBound(prefix + PREFIX_END);
-    if (after !== undefined) start = Math.max(start, this.findLowerBound(`${after}\0`));
-    if (before !== undefined) end = Math.min(end, this.findLowerBound(before));
-    return reverse
-      ? this.keys.slice(Math.max(start, end - limit), end).reverse()
-      : this.keys.slice(start, Math.min(end, start + limit));
-  }
-
-  private findLowerBound(key: string): number {
-    let low = 0;
-    let high = this.keys.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if ((this.keys[middle] ?? "") < key) low = middle + 1;
-      else high = middle;
+  select(range: KeyRange): string[] {
+    const { limit = Infinity, reverse = false } = range;
+    const { lower, upper } = getKeyBounds(range);
+    const start = this.findPosition(lower);
+    const end = this.findPosition(upper);
+    const keys: string[] = [];
+    for (let step = 0; step <= end.pageIndex - start.pageIndex && keys.length < limit; step++) {
+      const page = this.pages[reverse ? end.pageIndex - step : start.pageIndex + step] ?? [];
+      const pageKeys = page.slice(
+        page === start.page ? start.offset : 0,
+        page === end.page ? end.offset : page.length
+      );
+      keys.push(...(reverse ? pageKeys.reverse() : pageKeys));
     }
-    return low;
+    return keys.slice(0, limit);
+  }
+
+  /** Where `key` is, or would be inserted. */
+  private findPosition(key: string): Position {
+    const pageIndex = Math.min(
+      findLowerBound(this.pages, page => (page[page.length - 1] ?? key) < key),
+      this.pages.length - 1
+    );
+    const page = this.pages[pageIndex] ?? [];
+    return { pageIndex, page, offset: findLowerBound(page, pageKey => pageKey < key) };
   }
 }
