@@ -9,6 +9,7 @@ import { openLibrary } from "@inkfern/core/storage";
 import { createStore, type StoreApi } from "zustand";
 import { openAccountStorage, type AccountStorage } from "./accountStorage";
 import type { AccountScope } from "./contexts";
+import { preloadLists } from "./preloadLists";
 
 export const SESSION_SECRET_NAME = "session";
 
@@ -70,9 +71,7 @@ export function createSessionStore(services: AppServices): SessionStore {
       storage = await openAccountStorage(services, account);
       const { namespace, store, files } = storage;
       const library = await openLibrary({ store, files, imageResizer: services.imageResizer });
-      // The Library then renders once, in its final order. Each list keeps its own failure.
-      const lists = [library.characters.list, library.chats.list, library.chatActivity];
-      await Promise.all(lists.map(list => list.load()));
+      await preloadLists(library);
       scopeController = new AbortController();
       const { signal } = scopeController;
       signal.addEventListener("abort", () => library.database.close());
