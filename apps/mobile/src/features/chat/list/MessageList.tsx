@@ -74,6 +74,15 @@ export function MessageList(props: MessageListProps): ReactElement {
     else scroll.scrollToEnd();
   }
 
+  /**
+   * In a browser, FlashList corrects its offset from the last scroll event. A page that is added
+   * before the event of the previous correction, a frame later, would undo that correction.
+   */
+  function loadOlderMessages(): void {
+    const loadPage = (): void => void messageWindow.loadOlder().catch(showErrorToast);
+    requestAnimationFrame(() => requestAnimationFrame(loadPage));
+  }
+
   const handleGenerationStart = useEffectEvent(jumpToNewest);
   useEffect(
     () =>
@@ -119,7 +128,7 @@ export function MessageList(props: MessageListProps): ReactElement {
         initialScrollIndexParams={anchorIndex >= 0 ? ANCHOR_PARAMETERS : END_PARAMETERS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}
-        onStartReached={() => void messageWindow.loadOlder().catch(showErrorToast)}
+        onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
         onEndReached={() => void messageWindow.loadNewer().catch(showErrorToast)}
         onEndReachedThreshold={1}
