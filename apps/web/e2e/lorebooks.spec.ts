@@ -20,6 +20,8 @@ test("a new lorebook takes an entry with keys", async ({ page, openApp }) => {
   await getInput(page, "Content").fill("It rings at night.");
   await getButton(page, "Done").click();
   await saveEditor(page);
+  // The address follows the navigation a moment later, and a reload opens that address.
+  await expect(page).not.toHaveURL(/\/entry/);
   await page.reload();
   await expect(getButton(page, "bell, lake It rings at night.")).toBeVisible();
 });
